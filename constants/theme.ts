@@ -1,0 +1,63 @@
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  configureFonts,
+} from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+
+import { PALETTES, TONES } from './colors';
+import type { Palette, Tone, ToneName } from './colors';
+import { FONT_FAMILIES } from './typography';
+
+export type ColorScheme = keyof typeof PALETTES;
+
+export interface AppTheme extends MD3Theme {
+  colors: MD3Theme['colors'] & Palette;
+  tones: Record<ToneName, Tone>;
+}
+
+const fonts = configureFonts({
+  config: {
+    fontFamily: FONT_FAMILIES.regular,
+    fontWeight: 'normal',
+    letterSpacing: 0,
+  },
+});
+
+function createTheme(baseTheme: MD3Theme, scheme: ColorScheme): AppTheme {
+  const palette = PALETTES[scheme];
+  return {
+    ...baseTheme,
+    fonts,
+    tones: TONES[scheme],
+    colors: {
+      ...palette,
+      secondary: palette.primary,
+      onSecondary: palette.onPrimary,
+      secondaryContainer: palette.primaryContainer,
+      onSecondaryContainer: palette.onPrimaryContainer,
+      tertiary: palette.accent,
+      onTertiary: palette.onAccent,
+      tertiaryContainer: palette.accentContainer,
+      onTertiaryContainer: palette.onAccentContainer,
+      onBackground: palette.onSurface,
+      surfaceDisabled: palette.outlineVariant,
+      onSurfaceDisabled: palette.outline,
+      shadow: '#000000',
+      scrim: '#000000',
+      elevation: {
+        level0: 'transparent',
+        level1: palette.surface,
+        level2: palette.surface,
+        level3: palette.surface,
+        level4: palette.surface,
+        level5: palette.surface,
+      },
+    },
+  };
+}
+
+export const THEMES: Record<ColorScheme, AppTheme> = {
+  light: createTheme(MD3LightTheme, 'light'),
+  dark: createTheme(MD3DarkTheme, 'dark'),
+};

@@ -1,0 +1,64 @@
+export const homeEn = {
+  home: {
+    greetings: {
+      morning: 'Good morning, {{name}}',
+      afternoon: 'Hello, {{name}}',
+      evening: 'Good evening, {{name}}',
+    },
+    speech: {
+      unavailable: "I can't see inside your bag just now.",
+      firstDay: "Let's start with just one thing. I'll help.",
+      pending: 'Just one thing today. Shall we find it together?',
+      resumed: 'Welcome back. Your bag is just as you left it.',
+      done: "Well done! That's one less worry.",
+      complete: 'All packed. You can rest a little easier.',
+      reviewDue: "It's been a while. Shall we look inside?",
+      empty: "There's nothing on your list.",
+    },
+    todayCaption: "Today's one thing",
+    doneCaption: "Today's one thing, done",
+    doneTitle: 'Packed',
+    customReason: 'You added this one yourself, so it matters to you.',
+    gotIt: 'Got it',
+    tomorrow: 'Tomorrow: {{item}}',
+    streak: 'day streak',
+    streakLabel_one: '{{count}}-day streak',
+    streakLabel_other: '{{count}}-day streak',
+    bestStreak: 'best {{count}}',
+    packed: 'packed',
+    complete: {
+      caption: 'Everything is packed',
+      title: 'Your bag is ready',
+      message: "Every 3 months we'll check the dates and batteries together.",
+      action: 'Check it early',
+    },
+    reviewDue: {
+      caption: 'Every 3 months',
+      title: 'Time for a bag check',
+      message:
+        'Dates, batteries and sizes change while a bag waits. A few minutes keeps it ready.',
+      action: 'Start the check',
+    },
+    empty: {
+      title: 'Choose what to pack',
+      description: 'Put items back on your list, or add your own.',
+    },
+    unavailable: {
+      title: "Today's item is waiting",
+      description: 'Tap to read your saved data again.',
+    },
+    expired_one: '{{count}} item has expired',
+    expired_other: '{{count}} items have expired',
+    expiring_one: '{{count}} item expires soon',
+    expiring_other: '{{count}} items expire soon',
+    expiryDescription: 'See what to replace',
+    setup: {
+      title: 'Check my emergency set-up',
+      description: 'Add someone to text when it matters',
+    },
+    comfort: {
+      title: 'Rest with Yoru',
+      description: 'Stroke Yoru for a song or a slow breath',
+    },
+  },
+};

@@ -1,0 +1,23 @@
+import { articlesEn } from './articles';
+import { bagEn } from './bag';
+import { comfortEn } from './comfort';
+import { commonEn } from './common';
+import { emergencyEn } from './emergency';
+import { homeEn } from './home';
+import { itemsEn } from './items';
+import { moreEn } from './more';
+import { profileEn } from './profile';
+import { recordsEn } from './records';
+
+export const en = {
+  ...articlesEn,
+  ...bagEn,
+  ...comfortEn,
+  ...commonEn,
+  ...emergencyEn,
+  ...homeEn,
+  ...itemsEn,
+  ...moreEn,
+  ...profileEn,
+  ...recordsEn,
+};

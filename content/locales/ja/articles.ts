@@ -1,0 +1,4 @@
+import type { articlesEn } from '../en/articles';
+import type { JapaneseTranslation } from '../JapaneseTranslation';
+
+export const articlesJa: JapaneseTranslation<typeof articlesEn> = {};

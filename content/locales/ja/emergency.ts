@@ -1,0 +1,4 @@
+import type { emergencyEn } from '../en/emergency';
+import type { JapaneseTranslation } from '../JapaneseTranslation';
+
+export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {};

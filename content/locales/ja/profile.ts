@@ -1,0 +1,114 @@
+import type { profileEn } from '../en/profile';
+import type { JapaneseTranslation } from '../JapaneseTranslation';
+
+export const profileJa: JapaneseTranslation<typeof profileEn> = {
+  profile: {
+    questions: {
+      household: {
+        label: 'いっしょに暮らす家族',
+        title: 'だれと\n暮らしてる？',
+        hint: 'はじめまして、ヨルだよ。あてはまるものを全部選んでね。',
+      },
+      topWorry: {
+        label: 'いちばんの心配',
+        title: 'いちばん\n心配なことは？',
+        hint: 'ひとつ選んでね。そこから先にそろえよう。',
+      },
+      periodTracking: {
+        label: '生理の記録',
+        title: '生理の記録を\nつける？',
+        hint: '次の生理が近づいたら、バッグのナプキンが足りるか聞くね。',
+      },
+      displayName: {
+        label: '名前',
+        title: 'なんて\n呼べばいい？',
+        hint: '「無事です」「助けて」のSMSにも入るよ。家族にわかる名前にしてね。',
+      },
+      reminderTime: {
+        label: '毎日のお知らせ',
+        title: '何時に\n知らせる？',
+        hint: 'お知らせは1日1回。その日の分が済んでいたら送らないよ。',
+      },
+    },
+    household: {
+      alone: 'ひとり暮らし',
+      partner: 'パートナー',
+      children: '子ども',
+      parents: '親・介護が必要な家族',
+      pets: 'ペット',
+      pregnant: '妊娠中',
+    },
+    counts: {
+      children: '子どもの人数',
+      parents: '親・介護する人数',
+      pets: 'ペットの数',
+    },
+    worries: {
+      hygiene: { title: '生理・衛生', description: 'ナプキン、トイレ、お風呂' },
+      safety: { title: '身の安全', description: '暗い夜道や、避難所での防犯' },
+      health: { title: '体調・薬', description: '薬が切れる、具合が悪くなる' },
+      familyCare: {
+        title: '家族のケア',
+        description: '子ども、親、ペットのこと',
+      },
+      generalPreparedness: {
+        title: '何をすればいいか',
+        description: 'まずは基本からそろえたい',
+      },
+    },
+    tracking: {
+      on: { title: '記録する', description: '日付だけを、ワンタップで' },
+      off: { title: '今はしない', description: 'あとから設定で変えられます' },
+      privacyNote: '記録はこのスマホの中だけ。通知に「生理」とは表示しません。',
+      pregnancyNote:
+        '妊娠中は、ナプキンの確認をお休みします。記録はこのスマホの中だけに残ります。',
+    },
+    nameLabel: 'あなたの名前',
+    nameHint: 'ニックネームでもOK。{{max}}文字まで。',
+    everyDayAt: '毎日',
+    otherTime: 'ほかの時刻を選ぶ',
+    errors: {
+      noHousehold: 'ひとつ以上選んでください。',
+      noWorry: 'いちばん近いものを選んでください。',
+      emptyName: '家族にわかる名前を入力してください。',
+      longName: '{{max}}文字以内で入力してください。',
+    },
+  },
+  onboarding: {
+    step: '{{step}} / {{total}}',
+    next: '次へ',
+    finish: 'わたしのバッグをつくる',
+    privacy: '登録不要。データはこのスマホの中だけ。',
+    reveal: {
+      caption_other: 'あなたに合わせた{{count}}品',
+      title: '{{name}}さんの\nバッグリスト',
+      speech: 'まずはここから。\n1日ひとつで十分だよ。',
+      start: 'きょうのひとつを見る',
+      reasons: {
+        pregnancy: '妊娠中だから',
+        child: '子どもと暮らしているから',
+        care: 'ケアする家族がいるから',
+        pet: 'ペットがいるから',
+        worry: 'いちばんの心配にそなえて',
+        baseOrder: '避難所で不足しやすいから',
+      },
+    },
+  },
+  settings: {
+    title: '設定',
+    description: '回答、お知らせ、言語、テーマ',
+    answers: 'あなたの回答',
+    language: '言語',
+    theme: 'テーマ',
+    themes: { system: '自動', light: 'ライト', dark: 'ダーク' },
+    on: 'オン',
+    off: 'オフ',
+    saved: '保存しました。',
+    bagUpdated: 'バッグの順番を更新しました。チェックはそのままです。',
+    dependents: {
+      children_other: '子ども{{count}}人',
+      parents_other: '親・介護{{count}}人',
+      pets_other: 'ペット{{count}}匹',
+    },
+  },
+};
