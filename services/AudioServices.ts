@@ -1,0 +1,7 @@
+import type { Alarm } from './Alarm';
+import type { VoiceFileStore } from './VoiceFileStore';
+
+export interface AudioServices {
+  alarm: Alarm;
+  voiceFileStore: VoiceFileStore;
+}

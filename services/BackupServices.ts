@@ -1,0 +1,1 @@
+export type BackupServices = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface Logger {
+  logError(message: string, error: unknown): void;
+}
