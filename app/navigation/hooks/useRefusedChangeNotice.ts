@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { useStoreApi } from '@/contexts/StoreContext';
+
+export function useRefusedChangeNotice(): void {
+  const { t } = useTranslation();
+  const store = useStoreApi();
+  const showSnackbar = useShowSnackbar();
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (state.refusedChangeCount > previousState.refusedChangeCount) {
+          showSnackbar({ text: t('storage.changeRefused') });
+        }
+      }),
+    [showSnackbar, store, t]
+  );
+}

@@ -1,0 +1,3 @@
+export function ArticlesScreen(): null {
+  return null;
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { MascotDisc } from '@/components/mascot/MascotDisc';
+import { ReviewDateTag } from '@/components/ReviewDateTag';
+import { RowContent } from '@/components/RowContent';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { StatusBarInset } from '@/components/screen/StatusBarInset';
+import { TiltedBand } from '@/components/screen/TiltedBand';
+import { MASCOT_COLORS } from '@/constants/colors';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsCompact } from '@/hooks/useLayoutMode';
+import { selectProgress } from '@/store/selectors';
+
+import { Confetti } from './components/Confetti';
+
+export function CelebrationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { haptics } = useServices();
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
+  const { totalCount } = useAppStore(selectProgress);
+  useEffect(() => {
+    haptics.playSuccess();
+  }, [haptics]);
+
+  return (
+    <Screen
+      header={<StatusBarInset backgroundColor={colors.headerBackground} />}
+      footer={
+        <>
+          <Button
+            label={t('share.title')}
+            icon="share-variant"
+            variant="tonal"
+            onPress={() => navigation.navigate('ShareCard')}
+          />
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <TiltedBand>
+          <View style={styles.hero}>
+            <Confetti />
+            <MascotDisc
+              pose="carrying"
+              size={isCompact ? 150 : 240}
+              backgroundColor={MASCOT_COLORS.moon}
+            />
+            <AppText
+              role="heading"
+              variant="title"
+              color="onHeader"
+              isCentered
+              style={styles.title}
+            >
+              {t('celebration.title')}
+            </AppText>
+            <AppText color="onHeader" isCentered>
+              {t('celebration.message', { count: totalCount })}
+            </AppText>
+          </View>
+        </TiltedBand>
+        <Card>
+          <RowContent
+            icon="door"
+            iconTone="accent"
+            title={t('celebration.placeTitle')}
+            description={t('celebration.placeDescription')}
+          />
+          <RowContent
+            icon="clipboard-check"
+            title={t('celebration.reviewTitle')}
+            description={t('celebration.reviewDescription')}
+          />
+          <ReviewDateTag />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingTop: 40, gap: 4 },
+  title: { marginTop: 16 },
+});

@@ -1,0 +1,101 @@
+import type { BagItem } from '@/content/items/bagItems';
+import { CATEGORIES } from '@/domain/items';
+import type { Category } from '@/domain/items';
+import type { PlanEntry } from '@/domain/plan';
+import type { Language } from '@/domain/tables';
+import { matchesQuery } from '@/domain/text';
+
+export type ChecklistRow = { key: string; isLast: boolean } & (
+  | { type: 'title'; title: 'nextUp' | 'results' }
+  | {
+      type: 'category';
+      category: Category;
+      isApplicable: boolean;
+      isExpanded: boolean;
+    }
+  | { type: 'item'; item: BagItem; isRepeat: boolean }
+);
+
+type Plan = readonly PlanEntry<BagItem>[];
+
+function createItemRows(
+  sectionKey: string,
+  items: readonly BagItem[],
+  repeatedIds: readonly string[] = []
+): ChecklistRow[] {
+  return items.map((item, index) => ({
+    type: 'item',
+    key: `${sectionKey}:${item.id}`,
+    item,
+    isRepeat: repeatedIds.includes(item.id),
+    isLast: index === items.length - 1,
+  }));
+}
+
+function createTitledRows(
+  title: 'nextUp' | 'results',
+  items: readonly BagItem[]
+): ChecklistRow[] {
+  if (items.length === 0) return [];
+  return [
+    { type: 'title', key: title, title, isLast: false },
+    ...createItemRows(title, items),
+  ];
+}
+
+/**
+ * Lists "Next up", then the applicable categories, then the others.
+ * A category in `toggledCategories` has the opposite of its default state,
+ * which is expanded when it is applicable and collapsed otherwise.
+ */
+export function createChecklistRows(
+  plan: Plan,
+  nextUpIds: readonly string[],
+  toggledCategories: readonly Category[]
+): ChecklistRow[] {
+  const nextUpItems = plan
+    .map(({ item }) => item)
+    .filter(item => nextUpIds.includes(item.id));
+  const categoryRows = CATEGORIES.map(category => {
+    const entries = plan.filter(({ item }) => item.category === category);
+    return {
+      category,
+      entries,
+      isApplicable: entries.some(entry => entry.applicable),
+    };
+  })
+    .sort((a, b) => Number(b.isApplicable) - Number(a.isApplicable))
+    .flatMap(({ category, entries, isApplicable }): ChecklistRow[] => {
+      const isExpanded = isApplicable !== toggledCategories.includes(category);
+      const items = isExpanded ? entries.map(({ item }) => item) : [];
+      return [
+        {
+          type: 'category',
+          key: category,
+          category,
+          isApplicable,
+          isExpanded,
+          isLast: !isExpanded,
+        },
+        ...createItemRows(category, items, nextUpIds),
+      ];
+    });
+  return [...createTitledRows('nextUp', nextUpItems), ...categoryRows];
+}
+
+/** Matches `query` against both titles and the search terms of `language`. */
+export function createSearchRows(
+  plan: Plan,
+  query: string,
+  language: Language
+): ChecklistRow[] {
+  const items = plan
+    .map(({ item }) => item)
+    .filter(({ text }) =>
+      matchesQuery(
+        [text.en.title, text.ja.title, text[language].keywords].join(' '),
+        query
+      )
+    );
+  return createTitledRows('results', items);
+}

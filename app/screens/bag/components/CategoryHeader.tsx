@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Touchable } from '@/components/Touchable';
+import { CATEGORY_APPEARANCE } from '@/constants/appearance';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import type { Category } from '@/domain/items';
+import { getProgress } from '@/domain/plan';
+import { useIsCompact } from '@/hooks/useLayoutMode';
+import { selectItemStates, selectRequiredItems } from '@/store/selectors';
+
+interface CategoryHeaderProps {
+  category: Category;
+  isApplicable: boolean;
+  isExpanded: boolean;
+  onToggle: (category: Category) => void;
+}
+
+export const CategoryHeader = memo(function CategoryHeader({
+  category,
+  isApplicable,
+  isExpanded,
+  onToggle,
+}: CategoryHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const isCompact = useIsCompact();
+  const { checkedCount, totalCount } = useAppStore(
+    useShallow(state =>
+      getProgress(
+        selectRequiredItems(state).filter(item => item.category === category),
+        selectItemStates(state)
+      )
+    )
+  );
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => onToggle(category)}
+      style={styles.header}
+    >
+      <View style={styles.text}>
+        <AppText
+          variant="subheading"
+          color={isApplicable ? 'onSurface' : 'onSurfaceVariant'}
+        >
+          {t(`categories.${category}`)}
+        </AppText>
+        {!isApplicable && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('bag.categoryNotApplicable')}
+          </AppText>
+        )}
+      </View>
+      {totalCount > 0 && (
+        <>
+          <View style={{ width: isCompact ? 28 : 44 }}>
+            <ProgressBar
+              ratio={checkedCount / totalCount}
+              tone={CATEGORY_APPEARANCE[category].tone}
+            />
+          </View>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {checkedCount} / {totalCount}
+          </AppText>
+        </>
+      )}
+      <Icon
+        name={isExpanded ? 'menu-up' : 'menu-down'}
+        color={colors.onSurfaceVariant}
+      />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 14,
+  },
+  text: { flex: 1 },
+});

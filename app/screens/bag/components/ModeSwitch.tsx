@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BagMode } from '@/app/navigation/routeTypes';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useAppStore } from '@/contexts/StoreContext';
+import { selectUncheckedItems } from '@/store/selectors';
+
+interface ModeSwitchProps {
+  mode: BagMode;
+  onChange: (mode: BagMode) => void;
+}
+
+export function ModeSwitch({ mode, onChange }: ModeSwitchProps): ReactElement {
+  const { t } = useTranslation();
+  const itemCount = useAppStore(state => selectUncheckedItems(state).length);
+  return (
+    <SegmentedControl
+      label={t('bag.title')}
+      value={mode}
+      onChange={onChange}
+      options={[
+        { value: 'checklist', label: t('bag.checklist') },
+        { value: 'shopping', label: t('bag.shoppingTab', { itemCount }) },
+      ]}
+    />
+  );
+}

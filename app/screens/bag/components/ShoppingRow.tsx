@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
+import { CheckMark } from '@/components/CheckMark';
+import { useItemActions } from '@/components/items/useItemActions';
+import { Tag } from '@/components/Tag';
+import { Touchable } from '@/components/Touchable';
+import type { BagItem } from '@/content/items/bagItems';
+import { formatQuantity } from '@/content/items/formatQuantity';
+import { useLanguage } from '@/contexts/LanguageContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { selectHousehold, selectItemStates } from '@/store/selectors';
+
+interface ShoppingRowProps {
+  item: BagItem;
+  isLast: boolean;
+}
+
+export const ShoppingRow = memo(function ShoppingRow({
+  item,
+  isLast,
+}: ShoppingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const household = useAppStore(selectHousehold);
+  const note = useAppStore(state => selectItemStates(state).get(item.id)?.note);
+  const { toggleItem } = useItemActions(item);
+  const quantity = formatQuantity(t, item, household);
+  return (
+    <CardSegment isLast={isLast}>
+      <Touchable
+        testID={`item-row-${item.id}`}
+        role="checkbox"
+        aria-checked={false}
+        onPress={() => toggleItem({ hasUndo: true })}
+        style={styles.row}
+      >
+        <CheckMark isChecked={false} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{item.text[language].title}</AppText>
+          {note ? (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {note}
+            </AppText>
+          ) : null}
+        </View>
+        {quantity ? (
+          <View style={styles.quantity}>
+            <Tag label={quantity} />
+          </View>
+        ) : null}
+      </Touchable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+  },
+  text: { flex: 1 },
+  quantity: { maxWidth: '42%' },
+});

@@ -1,0 +1,3 @@
+export function formatKilograms(grams: number): string {
+  return String(Math.round(grams / 100) / 10);
+}

@@ -1,0 +1,3 @@
+export function ComfortScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmergencySetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { EmergencyButton } from '@/components/EmergencyButton';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { StatusBarInset } from '@/components/screen/StatusBarInset';
+import { useAppTheme } from '@/contexts/ThemeContext';
+
+import { DueNotices } from './components/DueNotices';
+import { HomeHero } from './components/HomeHero';
+import { PeriodBanner } from './components/PeriodBanner';
+import { Shortcuts } from './components/Shortcuts';
+import { StatRow } from './components/StatRow';
+import { TodayCard } from './components/TodayCard';
+
+export function HomeScreen(): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Screen
+      header={<StatusBarInset backgroundColor={colors.headerBackground} />}
+      footer={<EmergencyButton />}
+    >
+      <ScrollContent>
+        <HomeHero />
+        <TodayCard />
+        <StatRow />
+        <PeriodBanner />
+        <DueNotices />
+        <Shortcuts />
+      </ScrollContent>
+    </Screen>
+  );
+}

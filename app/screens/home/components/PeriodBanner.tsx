@@ -1,0 +1,3 @@
+export function PeriodBanner(): null {
+  return null;
+}

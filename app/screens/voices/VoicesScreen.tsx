@@ -1,0 +1,3 @@
+export function VoicesScreen(): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { TEXT_STYLES } from '@/constants/typography';
+import type { TextVariant } from '@/constants/typography';
+import { useAppTheme } from '@/contexts/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Text
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from './Button';
+
+/** The full-width button that opens the Emergency screen. */
+export function EmergencyButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      testID="emergency-button"
+      label={t('common.emergency')}
+      icon="alarm-light"
+      variant="emergency"
+      onPress={() => navigation.navigate('Emergency', undefined, { pop: true })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 56, borderRadius: 28 },
+});

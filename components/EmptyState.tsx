@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { MascotDisc } from './mascot/MascotDisc';
+import type { MascotPose } from './mascot/poses';
+
+interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  pose?: MascotPose;
+}
+
+/** The mascot above a message. `children` are the buttons for the next step. */
+export function EmptyState({
+  title,
+  message,
+  pose = 'puzzled',
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <MascotDisc pose={pose} size={140} />
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" isCentered>
+        {message}
+      </AppText>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 16,
+    paddingHorizontal: 8,
+  },
+  title: { marginTop: 10 },
+  actions: { alignSelf: 'stretch', gap: 8, marginTop: 14 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone, ToneName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { CARD_GAP } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
+
+export interface RowContentProps {
+  icon: IconName;
+  iconTone?: ToneName | Tone;
+  title: string;
+  description?: string;
+  trailing?: ReactNode;
+}
+
+/** An icon badge, a title over a description, and an optional trailing element. */
+export function RowContent({
+  icon,
+  iconTone,
+  title,
+  description,
+  trailing,
+}: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconBadge icon={icon} tone={iconTone} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {description ? (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
+  text: { flex: 1 },
+});

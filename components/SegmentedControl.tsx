@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useAppTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.group,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: 4, bottom: 4 }}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
+          >
+            <AppText
+              variant="captionBold"
+              color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderRadius: 26, borderWidth: 1, padding: 3 },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE - 4,
+    borderRadius: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+    justifyContent: 'center',
+  },
+});

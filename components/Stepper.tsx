@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@/contexts/ThemeContext';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const buttonStyle = {
+    backgroundColor: useAppTheme().colors.primaryContainer,
+  };
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" style={styles.label}>
+        {label}
+      </AppText>
+      <IconButton
+        icon="minus"
+        label={t('common.decrease', { label })}
+        color="onPrimaryContainer"
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+        style={buttonStyle}
+      />
+      <AppText
+        variant="heading"
+        aria-live="polite"
+        isCentered
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={t('common.increase', { label })}
+        color="onPrimaryContainer"
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+        style={buttonStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flex: 1 },
+  value: { minWidth: 32 },
+});

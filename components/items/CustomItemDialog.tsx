@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { useStoreApi } from '@/contexts/StoreContext';
+import { CATEGORIES } from '@/domain/items';
+import { LIMITS } from '@/domain/limits';
+import type { CustomItem } from '@/domain/tables';
+import { validateText } from '@/domain/text';
+
+import { AppText } from '../AppText';
+import { ChoiceChip } from '../ChoiceChip';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { TextField } from '../TextField';
+
+interface CustomItemDialogProps {
+  /** The item to edit; omit it to add one. */
+  item?: CustomItem;
+  initialName?: string;
+  onDismiss: () => void;
+}
+
+export function CustomItemDialog({
+  item,
+  initialName = '',
+  onDismiss,
+}: CustomItemDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useStoreApi();
+  const showSnackbar = useShowSnackbar();
+  const [name, setName] = useState(item?.name ?? initialName);
+  const [quantity, setQuantity] = useState(item?.quantity ?? '');
+  const [category, setCategory] = useState(item?.category ?? 'basics');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const nameError = validateText(name, LIMITS.customItemNameLength);
+  const isQuantityTooLong =
+    validateText(quantity, LIMITS.customItemQuantityLength) === 'tooLong';
+
+  async function saveItem(): Promise<void> {
+    setIsSubmitted(true);
+    if (nameError || isQuantityTooLong) return;
+    const { addCustomItem, updateCustomItem } = store.getState();
+    const fields = { name: name.trim(), quantity: quantity.trim(), category };
+    const isSaved = await (item
+      ? updateCustomItem({ ...item, ...fields })
+      : addCustomItem(fields));
+    if (!isSaved) return;
+    showSnackbar({
+      text: t('customItem.saved', { category: t(`categories.${category}`) }),
+    });
+    onDismiss();
+  }
+
+  const nameMessages = {
+    empty: t('customItem.emptyName'),
+    tooLong: t('common.tooLong', { max: LIMITS.customItemNameLength }),
+  };
+  return (
+    <ConfirmDialog
+      title={t(item ? 'customItem.editTitle' : 'customItem.addTitle')}
+      confirmLabel={t('common.save')}
+      hasInput
+      onConfirm={saveItem}
+      onDismiss={onDismiss}
+    >
+      <TextField
+        label={t('customItem.name')}
+        error={isSubmitted && nameError ? nameMessages[nameError] : null}
+        value={name}
+        onChangeText={setName}
+      />
+      <TextField
+        label={t('customItem.quantity')}
+        placeholder={t('customItem.quantityPlaceholder')}
+        error={
+          isQuantityTooLong
+            ? t('common.tooLong', { max: LIMITS.customItemQuantityLength })
+            : null
+        }
+        value={quantity}
+        onChangeText={setQuantity}
+      />
+      <View style={styles.field}>
+        <AppText variant="captionBold" color="onSurfaceVariant">
+          {t('customItem.category')}
+        </AppText>
+        <View
+          role="radiogroup"
+          aria-label={t('customItem.category')}
+          style={styles.categories}
+        >
+          {CATEGORIES.map(option => (
+            <ChoiceChip
+              key={option}
+              label={t(`categories.${option}`)}
+              isSelected={option === category}
+              onPress={() => setCategory(option)}
+              style={styles.category}
+            />
+          ))}
+        </View>
+      </View>
+    </ConfirmDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  category: { paddingHorizontal: 12, maxWidth: '100%' },
+});

@@ -1,0 +1,149 @@
+import { memo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import type { BagItem } from '@/content/items/bagItems';
+import { formatQuantitySummary } from '@/content/items/formatQuantity';
+import { useLanguage } from '@/contexts/LanguageContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { getExpiryStatus } from '@/domain/expiry';
+import { isApplicable } from '@/domain/plan';
+import { useIsStacked } from '@/hooks/useLayoutMode';
+import { selectHousehold, selectItemStates } from '@/store/selectors';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { CheckMark } from '../CheckMark';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { ExpiryFlag } from './ExpiryFlag';
+import { ItemBadge } from './ItemBadge';
+import { ItemDetails } from './ItemDetails';
+import { useItemActions } from './useItemActions';
+
+interface ItemRowProps {
+  item: BagItem;
+  /** Set when the item already has a row on this screen, to keep testIDs unique. */
+  isRepeat?: boolean;
+}
+
+/** A checkable, expandable row that subscribes to its own item's state only. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  isRepeat = false,
+}: ItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const language = useLanguage();
+  const isStacked = useIsStacked();
+  const household = useAppStore(selectHousehold);
+  const today = useAppStore(state => state.today);
+  const itemState = useAppStore(state => selectItemStates(state).get(item.id));
+  const { toggleItem, addToShoppingList } = useItemActions(item);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const { title } = item.text[language];
+  const { checked = false, skipped = false, expiry, note } = itemState ?? {};
+  const isRequired = !skipped && isApplicable(item, household);
+  const summary = isRequired
+    ? formatQuantitySummary(t, item, household, language)
+    : t(skipped ? 'item.skipped' : 'item.notApplicable');
+  const needsReplacement =
+    isRequired && expiry && getExpiryStatus(expiry, today) !== 'valid';
+
+  return (
+    <View testID={isRepeat ? undefined : `item-row-${item.id}`}>
+      <View style={styles.row}>
+        {isRequired ? (
+          <Touchable
+            role="checkbox"
+            aria-label={title}
+            aria-checked={checked}
+            onPress={() => toggleItem()}
+            style={styles.checkbox}
+          >
+            <CheckMark isChecked={checked} />
+          </Touchable>
+        ) : (
+          <View style={styles.checkbox}>
+            <Icon name="minus" color={colors.outline} />
+          </View>
+        )}
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.summary}
+        >
+          {!isStacked && <ItemBadge item={item} size={40} />}
+          <View style={styles.text}>
+            <AppText
+              variant="rowTitle"
+              color={isRequired ? 'onSurface' : 'onSurfaceVariant'}
+            >
+              {title}
+            </AppText>
+            {summary ? (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {summary}
+              </AppText>
+            ) : null}
+            {isRequired && expiry ? (
+              <View style={styles.flag}>
+                <ExpiryFlag
+                  expiry={expiry}
+                  itemId={isRepeat ? undefined : item.id}
+                />
+              </View>
+            ) : null}
+          </View>
+          {note ? (
+            <Icon
+              name="note-text-outline"
+              color={colors.onSurfaceVariant}
+              size={16}
+            />
+          ) : null}
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color={colors.onSurfaceVariant}
+          />
+        </Touchable>
+      </View>
+      {needsReplacement ? (
+        <Button
+          label={t('item.addToShoppingList')}
+          icon="cart-plus"
+          variant="tonal"
+          isSmall
+          onPress={addToShoppingList}
+          style={styles.replaceButton}
+        />
+      ) : null}
+      {isExpanded && <ItemDetails item={item} itemState={itemState} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 2 },
+  checkbox: {
+    width: MIN_TOUCH_SIZE,
+    marginLeft: -10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  summary: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, marginLeft: 5 },
+  flag: { marginTop: 4 },
+  replaceButton: { marginBottom: 12 },
+});

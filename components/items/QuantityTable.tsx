@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BagItem } from '@/content/items/bagItems';
+import { formatQuantity } from '@/content/items/formatQuantity';
+import type { StorageLocation } from '@/content/items/ItemDefinition';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { selectHousehold } from '@/store/selectors';
+
+import { AppText } from '../AppText';
+
+/** The amounts for the bag and for home, each labelled with its origin. */
+export function QuantityTable({
+  item,
+}: {
+  item: BagItem;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const household = useAppStore(selectHousehold);
+  const { quantity } = item;
+  if (!quantity) return null;
+
+  const locations: StorageLocation[] = quantity.homeAmount
+    ? ['bag', 'home']
+    : ['bag'];
+  return (
+    <View style={styles.table}>
+      {locations.map(location => (
+        <View
+          key={location}
+          accessible
+          style={[styles.cell, { backgroundColor: colors.background }]}
+        >
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t(`item.locations.${location}`)}
+          </AppText>
+          <AppText variant="subheading">
+            {formatQuantity(t, item, household, location)}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t(
+              quantity.sourcedAmounts.includes(location)
+                ? 'item.publicGuide'
+                : 'item.ownGuide'
+            )}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row', gap: 8 },
+  cell: { flex: 1, borderRadius: 14, padding: 12 },
+});

@@ -1,0 +1,3 @@
+export function RelatedArticles(_props: { itemId: string }): null {
+  return null;
+}

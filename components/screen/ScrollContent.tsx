@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+
+import { CARD_GAP, GUTTER } from '@/constants/layout';
+import { useGutter } from '@/hooks/useGutter';
+
+const FAB_CLEARANCE = 96;
+/** Small batches keep each render short, so that taps are handled between them. */
+const LIST_BATCHING = { initialNumToRender: 9, maxToRenderPerBatch: 5 };
+
+function useScrollProps(hasFab = false): ScrollViewProps {
+  const gutter = useGutter();
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      paddingHorizontal: gutter,
+      paddingBottom: hasFab ? FAB_CLEARANCE : GUTTER,
+    },
+  };
+}
+
+/** Returns the props for a screen's FlatList or SectionList. */
+export function useListProps(
+  hasFab = false
+): ScrollViewProps & typeof LIST_BATCHING {
+  return { ...useScrollProps(hasFab), ...LIST_BATCHING };
+}
+
+/** A scrolling column of cards, centred on a tablet. */
+export function ScrollContent({
+  hasFab,
+  ...scrollViewProps
+}: ScrollViewProps & { hasFab?: boolean }): ReactElement {
+  const scrollProps = useScrollProps(hasFab);
+  return (
+    <ScrollView
+      tabIndex={0}
+      {...scrollProps}
+      {...scrollViewProps}
+      contentContainerStyle={[
+        scrollProps.contentContainerStyle,
+        styles.column,
+        scrollViewProps.contentContainerStyle,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: CARD_GAP },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useGutter } from '@/hooks/useGutter';
+import type { AppState } from '@/store/AppState';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+
+type StorageProblem = 'readFailed' | 'writeFailed' | 'corrupt';
+
+function selectStorageProblem(state: AppState): StorageProblem | null {
+  // An unreadable profile has a screen of its own.
+  if (state.unreadableTables.includes('profile')) return null;
+  if (state.unreadableTables.length > 0) return 'readFailed';
+  if (state.hasWriteError) return 'writeFailed';
+  return state.hasCorruptData ? 'corrupt' : null;
+}
+
+export function StorageNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const gutter = useGutter();
+  const store = useStoreApi();
+  const problem = useAppStore(selectStorageProblem);
+  if (!problem) return null;
+
+  const { dismissCorruptNotice, refreshTables } = store.getState();
+  const isCorrupt = problem === 'corrupt';
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.accentContainer, paddingHorizontal: gutter },
+      ]}
+    >
+      <AppText
+        role="alert"
+        variant="caption"
+        color="onAccentContainer"
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
+        {t(`storage.${problem}`)}
+      </AppText>
+      <Button
+        label={t(isCorrupt ? 'common.ok' : 'common.retry')}
+        variant="surface"
+        isSmall
+        onPress={isCorrupt ? dismissCorruptNotice : refreshTables}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+  },
+  text: { flex: 1 },
+});

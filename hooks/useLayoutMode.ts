@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+const COMPACT_WIDTH = 350;
+const STACKED_WIDTH = 260;
+
+function useTextRelativeWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
+/** True on a narrow phone or at enlarged text: shrink the decoration. */
+export function useIsCompact(): boolean {
+  return useTextRelativeWidth() < COMPACT_WIDTH;
+}
+
+/** True when two columns of text no longer fit: stack them. */
+export function useIsStacked(): boolean {
+  return useTextRelativeWidth() < STACKED_WIDTH;
+}
