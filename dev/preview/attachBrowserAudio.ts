@@ -1,0 +1,3 @@
+import type { FakeServices } from '../fakes/createFakeServices';
+
+export function attachBrowserAudio(_services: FakeServices): void {}

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const ARTICLE_SCENARIOS: Record<string, Scenario> = {};

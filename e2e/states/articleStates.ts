@@ -1,0 +1,3 @@
+import type { ScreenState } from './ScreenState';
+
+export const ARTICLE_STATES: ScreenState[] = [];
