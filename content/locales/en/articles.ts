@@ -1,1 +1,5 @@
-export const articlesEn = {};
+export const articlesEn = {
+  sources: {
+    description: '{{text}} (a description, not the title)',
+  },
+};

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Source } from '@/content/sources/Source';
+import { SOURCES } from '@/content/sources/sources';
+import { useLanguage } from '@/contexts/LanguageContext';
+
+import { AppText } from './AppText';
+import { ListCard } from './ListCard';
+
+function SourceRow({ source }: { source: Source }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const hasTitle = 'title' in source;
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="captionBold" color="primary">
+        {source.publisher[language]}
+      </AppText>
+      <AppText variant="caption" selectable>
+        {hasTitle
+          ? source.title
+          : t('sources.description', { text: source.description[language] })}
+      </AppText>
+      {hasTitle && language === 'en' && source.englishGloss ? (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {source.englishGloss}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** A card with the publisher and title of each source, in register order. */
+export const SourceList = memo(function SourceList({
+  sourceIds,
+}: {
+  sourceIds: readonly string[];
+}): ReactElement {
+  return (
+    <ListCard>
+      {SOURCES.filter(({ id }) => sourceIds.includes(id)).map(source => (
+        <SourceRow key={source.id} source={source} />
+      ))}
+    </ListCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 12, gap: 2 },
+});
