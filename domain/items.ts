@@ -1,3 +1,5 @@
+import { toLocalDate } from './dates';
+import type { LocalDate } from './dates';
 import type { ItemState } from './tables';
 
 export const CATEGORIES = [
@@ -54,4 +56,12 @@ export function updateItemState(
   return states.map(state =>
     state.itemId === itemId ? { ...state, ...fields } : state
   );
+}
+
+export function isCheckedOn(
+  state: ItemState | undefined,
+  date: LocalDate
+): boolean {
+  if (!state?.checked || !state.checkedAt) return false;
+  return toLocalDate(state.checkedAt) === date;
 }

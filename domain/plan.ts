@@ -1,5 +1,3 @@
-import { toLocalDate } from './dates';
-import type { LocalDate } from './dates';
 import { ANSWER_BY_TAG } from './household';
 import type { Household } from './household';
 import type { Category, ItemStateMap, PlanItem, SituationTag } from './items';
@@ -103,17 +101,6 @@ export function getCheckedItems<Item extends PlanItem>(
   states: ItemStateMap
 ): Item[] {
   return items.filter(item => states.get(item.id)?.checked);
-}
-
-export function getItemsCheckedOn<Item extends PlanItem>(
-  items: readonly Item[],
-  states: ItemStateMap,
-  date: LocalDate
-): Item[] {
-  return getCheckedItems(items, states).filter(item => {
-    const checkedAt = states.get(item.id)?.checkedAt;
-    return checkedAt && toLocalDate(checkedAt) === date;
-  });
 }
 
 export function getNextUpItems<Item extends PlanItem>(

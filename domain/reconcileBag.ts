@@ -1,6 +1,6 @@
 import { toLocalDate } from './dates';
 import type { LocalDate } from './dates';
-import { createItemStateMap } from './items';
+import { createItemStateMap, isCheckedOn } from './items';
 import type { ItemStateMap, PlanItem } from './items';
 import { getProgress, getRequiredItems, getUncheckedItems } from './plan';
 import type { PlanEntry } from './plan';
@@ -37,18 +37,18 @@ export function reconcileBag(
   const requiredItems = getRequiredItems(plan, states);
   let { streak, dailySuggestion, reviewCycle } = tables;
 
-  if (
-    dailySuggestion &&
-    !dailySuggestion.completed &&
-    states.get(dailySuggestion.itemId)?.checked
-  ) {
+  if (dailySuggestion && isCreditDue(dailySuggestion, states)) {
     streak = updateStreak(streak, dailySuggestion.date);
     dailySuggestion = { ...dailySuggestion, completed: true };
   }
 
   const today = toLocalDate(now);
-  if (!isSuggestionCurrent(dailySuggestion, requiredItems, today)) {
-    dailySuggestion = createSuggestion(requiredItems, states, today);
+  const uncheckedItems = getUncheckedItems(requiredItems, states);
+  if (!isSuggestionCurrent(dailySuggestion, uncheckedItems, today)) {
+    const [item] = uncheckedItems;
+    dailySuggestion = item
+      ? { date: today, itemId: item.id, completed: false }
+      : null;
   }
 
   const { isComplete } = getProgress(requiredItems, states);
@@ -59,23 +59,25 @@ export function reconcileBag(
   return { ...tables, streak, dailySuggestion, reviewCycle };
 }
 
+/** A check from another day, such as one restored by Undo, earns no credit. */
+function isCreditDue(
+  suggestion: DailySuggestion,
+  states: ItemStateMap
+): boolean {
+  return (
+    !suggestion.completed &&
+    isCheckedOn(states.get(suggestion.itemId), suggestion.date)
+  );
+}
+
 function isSuggestionCurrent(
   suggestion: DailySuggestion | null,
-  requiredItems: readonly PlanItem[],
+  uncheckedItems: readonly PlanItem[],
   today: LocalDate
 ): boolean {
   if (suggestion?.date !== today) return false;
   return (
     suggestion.completed ||
-    requiredItems.some(item => item.id === suggestion.itemId)
+    uncheckedItems.some(item => item.id === suggestion.itemId)
   );
-}
-
-function createSuggestion(
-  requiredItems: readonly PlanItem[],
-  states: ItemStateMap,
-  today: LocalDate
-): DailySuggestion | null {
-  const [item] = getUncheckedItems(requiredItems, states);
-  return item ? { date: today, itemId: item.id, completed: false } : null;
 }

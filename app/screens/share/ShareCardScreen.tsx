@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { CARD_RADIUS, FLOATING_SHADOW } from '@/constants/layout';
 import { useAppStore } from '@/contexts/StoreContext';
-import { getItemsCheckedOn } from '@/domain/plan';
+import { isCheckedOn } from '@/domain/items';
 import { useGutter } from '@/hooks/useGutter';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
 
@@ -32,7 +32,8 @@ export function ShareCardScreen(): ReactElement {
   const cardRef = useRef<View>(null);
 
   const todayItems = useMemo(
-    () => getItemsCheckedOn(requiredItems, itemStates, today),
+    () =>
+      requiredItems.filter(item => isCheckedOn(itemStates.get(item.id), today)),
     [itemStates, requiredItems, today]
   );
   const shownItems = todayItems.filter(
