@@ -2,7 +2,6 @@ import type { BagItem } from '@/content/items/bagItems';
 import { CATEGORIES } from '@/domain/items';
 import type { Category } from '@/domain/items';
 import type { PlanEntry } from '@/domain/plan';
-import type { Language } from '@/domain/tables';
 import { matchesQuery } from '@/domain/text';
 
 export type ChecklistRow = { key: string; isLast: boolean } & (
@@ -83,19 +82,16 @@ export function createChecklistRows(
   return [...createTitledRows('nextUp', nextUpItems), ...categoryRows];
 }
 
-/** Matches `query` against both titles and the search terms of `language`. */
-export function createSearchRows(
-  plan: Plan,
-  query: string,
-  language: Language
-): ChecklistRow[] {
+function getSearchText({ text }: BagItem): string {
+  return Object.values(text)
+    .flatMap(({ title, keywords }) => [title, keywords])
+    .join(' ');
+}
+
+/** Matches `query` against the titles and search terms of every language. */
+export function createSearchRows(plan: Plan, query: string): ChecklistRow[] {
   const items = plan
     .map(({ item }) => item)
-    .filter(({ text }) =>
-      matchesQuery(
-        [text.en.title, text.ja.title, text[language].keywords].join(' '),
-        query
-      )
-    );
+    .filter(item => matchesQuery(getSearchText(item), query));
   return createTitledRows('results', items);
 }

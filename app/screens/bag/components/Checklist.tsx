@@ -14,7 +14,6 @@ import { ItemRow } from '@/components/items/ItemRow';
 import { useListProps } from '@/components/screen/ScrollContent';
 import { SearchField } from '@/components/SearchField';
 import { CARD_GAP } from '@/constants/layout';
-import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { Category } from '@/domain/items';
@@ -43,7 +42,6 @@ function selectNextUpIds(state: AppState): string[] {
 export function Checklist({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const language = useLanguage();
   const listProps = useListProps();
   const plan = useAppStore(selectPlan);
   const nextUpIds = useFocusSnapshot(selectNextUpIds);
@@ -57,9 +55,9 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
   const rows = useMemo(
     () =>
       searchText
-        ? createSearchRows(plan, searchText, language)
+        ? createSearchRows(plan, searchText)
         : createChecklistRows(plan, nextUpIds, toggledCategories),
-    [language, nextUpIds, plan, searchText, toggledCategories]
+    [nextUpIds, plan, searchText, toggledCategories]
   );
 
   const toggleCategory = useCallback((category: Category) => {
