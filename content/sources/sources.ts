@@ -712,4 +712,135 @@ export const SOURCES: readonly Source[] = [
     publisher: { en: 'Yasu City', ja: '野洲市' },
     copyHost: 'mykoho.jp',
   },
+  {
+    id: 'S110',
+    title:
+      '広報春日井 令和5年9月号「いざというときのために、薬の備えをしておきましょう」',
+    englishGloss:
+      'City newsletter, September 2023: keep medicine ready for an emergency',
+    publisher: { en: 'Kasugai City', ja: '春日井市' },
+    url: 'https://mykoho.jp/article/愛知県春日井市/広報春日井-令和5年9月号/いざというときのために、薬の備えをしておきま',
+    copyHost: 'mykoho.jp',
+  },
+  {
+    id: 'S111',
+    title: '妊産婦・乳幼児の災害への備え',
+    englishGloss:
+      'Disaster preparation for pregnant women, new mothers and infants',
+    publisher: { en: 'Sakura City', ja: '佐倉市' },
+    url: 'https://www.city.sakura.lg.jp/soshiki/boshihokenka/ninpu_hogo/4938.html',
+  },
+  {
+    id: 'S112',
+    title: '災害への備え ～妊産婦と乳幼児のいるご家庭へ～',
+    englishGloss:
+      'Preparing for disasters: for households with a pregnant woman, new mother or infant',
+    publisher: { en: 'Ashikaga City', ja: '足利市' },
+    url: 'https://www.city.ashikaga.tochigi.jp/environment/000073/000405/000806/p005623.html',
+  },
+  {
+    id: 'S113',
+    title: '妊娠中や小さなお子様のいるご家庭での防災対策',
+    englishGloss: 'Preparedness in pregnancy and with young children',
+    publisher: { en: 'Kita City, Tokyo', ja: '東京都北区' },
+    url: 'https://www.city.kita.lg.jp/safety/disaster/1002569/1002570/1002703.html',
+  },
+  {
+    id: 'S114',
+    description: {
+      en: 'Guidance on preparing to evacuate with a pet',
+      ja: 'ペットとの避難に向けた事前の準備についての案内',
+    },
+    publisher: { en: 'Hashima City', ja: '羽島市' },
+    url: 'https://www.city.hashima.lg.jp/0000010060.html',
+  },
+  {
+    id: 'S115',
+    description: {
+      en: 'Guidance on preparing pets for disasters and keeping them at shelters',
+      ja: 'ペットの災害への備えと避難所での飼養についての案内',
+    },
+    publisher: { en: 'Yuki City', ja: '結城市' },
+    url: 'https://www.city.yuki.lg.jp/kurashi-tetsuzuki/kankyou-koutsuu/pet/page006681.html',
+  },
+  {
+    id: 'S130',
+    title: '津波への備え',
+    englishGloss: 'Preparing for a tsunami',
+    publisher: { en: 'Bungotakada City', ja: '豊後高田市' },
+    url: 'https://www.city.bungotakada.oita.jp/site/bousai/27790.html',
+  },
+  {
+    id: 'S131',
+    description: {
+      en: 'Advice on evacuating from a tsunami',
+      ja: '津波から避難するときの注意',
+    },
+    publisher: { en: 'Tsu City', ja: '津市' },
+    url: 'https://www.info.city.tsu.mie.jp/www/sp/contents/1489470518839/index.html',
+  },
+  {
+    id: 'S132',
+    title: '避難についてのお願い',
+    englishGloss: 'Guidance on evacuation',
+    publisher: { en: 'Tomisato City', ja: '富里市' },
+    url: 'https://www.city.tomisato.lg.jp/0000012386.html',
+  },
+  {
+    id: 'S133',
+    title: '状況に応じた避難行動をしましょう',
+    englishGloss: 'Evacuate to suit the situation',
+    publisher: { en: 'Higashiomi City', ja: '東近江市' },
+    url: 'https://www.city.higashiomi.shiga.jp/cmsfiles/contents/0000004/4573/bosai_map_45-46(R3).txt',
+  },
+  {
+    id: 'S134',
+    description: {
+      en: 'First aid for heatstroke and when to call an ambulance',
+      ja: '熱中症の応急処置と救急要請',
+    },
+    publisher: { en: 'Hamamatsu City', ja: '浜松市' },
+    url: 'https://www.city.hamamatsu.shizuoka.jp/bosaikyoiku/necchusho/yobou3.html',
+  },
+  {
+    id: 'S135',
+    title: 'What You Need to Know About Hypothermia',
+    publisher: {
+      en: 'US Centers for Disease Control and Prevention',
+      ja: '米国疾病予防管理センター（CDC）',
+    },
+    url: 'https://cdc.gov/digital-social-media-tools/cdctv/hypothermia/what-you-need-to-know-hypothermia-transcript.html',
+  },
+  {
+    id: 'S136',
+    title: '帰宅困難者対策（一般・事業者の方へ）',
+    englishGloss: 'Measures for stranded people',
+    publisher: { en: 'Machida City', ja: '町田市' },
+    url: 'https://www.city.machida.tokyo.jp/kurashi/bouhan/bousai/earthquake/kohoubousaimap.html',
+  },
+  {
+    id: 'S137',
+    title: '東京防災',
+    englishGloss: 'Disaster Preparedness Tokyo, 2023 edition, page 123',
+    publisher: { en: 'Tokyo Metropolitan Government', ja: '東京都' },
+    url: 'https://www.bousai.metro.tokyo.lg.jp/content/tb2023/pageindices/index123.html',
+  },
+  {
+    id: 'S138',
+    description: {
+      en: 'Guidance on disaster victim certificates',
+      ja: '罹災証明書と被災届出証明書の案内',
+    },
+    publisher: { en: 'Kamaishi City', ja: '釜石市' },
+    url: 'https://city.kamaishi.iwate.jp/docs/2021080200089',
+  },
+  {
+    id: 'S139',
+    description: {
+      en: 'Applying for a disaster victim certificate',
+      ja: '罹災証明書の申請の案内',
+    },
+    publisher: { en: 'Genkai Town', ja: '玄海町' },
+    url: 'https://www.town.genkai.lg.jp/site/bousai-portal/52523.html',
+  },
 ];

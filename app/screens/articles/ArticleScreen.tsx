@@ -1,3 +1,31 @@
-export function ArticleScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BandHeader } from '@/components/screen/BandHeader';
+import { Screen } from '@/components/screen/Screen';
+import { getArticle } from '@/content/articles/articles';
+import type { ArticleId } from '@/content/articles/catalog';
+
+import { ArticleContent } from './components/ArticleContent';
+
+interface ArticleScreenProps {
+  route: { params: { articleId: ArticleId } };
+}
+
+export function ArticleScreen({ route }: ArticleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const article = getArticle(route.params.articleId);
+  return (
+    <Screen
+      header={
+        <BandHeader
+          title={t(`articles.topics.${article.topic}`)}
+          hasBackButton
+        />
+      }
+    >
+      {/* The key resets the scroll position when a link opens another article. */}
+      <ArticleContent key={article.id} article={article} />
+    </Screen>
+  );
 }

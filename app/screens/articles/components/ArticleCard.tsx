@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { TouchableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { Tag } from '@/components/Tag';
+import { CARD_GAP } from '@/constants/layout';
+import type { ArticleMatch } from '@/content/articles/searchArticles';
+import { useLanguage } from '@/contexts/LanguageContext';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
+
+import { selectIsRead } from '../selectors';
+
+export const ArticleCard = memo(function ArticleCard({
+  article,
+  excerpt,
+}: ArticleMatch): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const isStacked = useIsStacked();
+  const isRead = useAppStore(state => selectIsRead(state, article.id));
+  const { title, minutes } = article.summary[useLanguage()];
+  return (
+    <TouchableCard
+      testID={`article-card-${article.id}`}
+      onPress={() => navigation.navigate('Article', { articleId: article.id })}
+      style={styles.card}
+    >
+      {!isStacked && (
+        <IconBadge icon={article.icon} tone={article.tone} size={48} />
+      )}
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {excerpt ? (
+          <AppText variant="caption" numberOfLines={4}>
+            {excerpt}
+          </AppText>
+        ) : null}
+        <View style={styles.details}>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('articles.minutes', { minutes })} ·{' '}
+            {t(`articles.topics.${article.topic}`)}
+          </AppText>
+          {isRead && (
+            <Tag label={t('articles.read')} icon="check" tone="green" />
+          )}
+        </View>
+      </View>
+      <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 14,
+    paddingRight: 10,
+    marginTop: CARD_GAP,
+  },
+  text: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionTitle } from '@/components/SectionTitle';
+import type { ArticleMatch } from '@/content/articles/searchArticles';
+import { useAppStore } from '@/contexts/StoreContext';
+
+import { selectIsRead } from '../selectors';
+
+interface ListCaptionProps {
+  matches: readonly ArticleMatch[];
+  isSearching: boolean;
+}
+
+/** The result count during a search, and the reading progress otherwise. */
+export function ListCaption({
+  matches,
+  isSearching,
+}: ListCaptionProps): ReactElement {
+  const { t } = useTranslation();
+  const readCount = useAppStore(
+    state =>
+      matches.filter(({ article }) => selectIsRead(state, article.id)).length
+  );
+  return (
+    <SectionTitle
+      title={
+        isSearching
+          ? t('articles.resultCount', { count: matches.length })
+          : t('articles.progress', { readCount, total: matches.length })
+      }
+    />
+  );
+}
