@@ -5,8 +5,11 @@ export class FakeAlarm implements Alarm {
   canRaiseVolume = true;
   isStartFailing = false;
 
+  constructor(private readonly onStart?: () => void) {}
+
   async start(): Promise<{ isVolumeRaised: boolean }> {
     if (this.isStartFailing) throw new Error('Simulated alarm start failure');
+    this.onStart?.();
     this.isPlaying = true;
     return { isVolumeRaised: this.canRaiseVolume };
   }
