@@ -1,23 +1,17 @@
 import { addLocalDays, getElapsedDays } from './dates';
 import type { LocalDate } from './dates';
 import { isPregnant } from './household';
-import type { PeriodEntry, Tables } from './tables';
+import type { PeriodEntry, Profile, Tables } from './tables';
 
-const MIN_CYCLE_DAYS = 15;
-const MAX_CYCLE_DAYS = 60;
+export const MIN_CYCLE_DAYS = 15;
+export const MAX_CYCLE_DAYS = 60;
 const AVERAGED_CYCLE_COUNT = 6;
 const MIN_CYCLES_FOR_OUTLIERS = 3;
 const OUTLIER_MEDIAN_RATIO = 1.5;
 const WINDOW_RADIUS_DAYS = 3;
 const OVERDUE_DAYS = 7;
 
-export interface Cycle {
-  entry: PeriodEntry;
-  /** Days until the next start; null for the latest entry. */
-  lengthDays: number | null;
-  /** True when the length probably spans an unrecorded period. */
-  isOutlier: boolean;
-}
+export type TrackingStatus = 'active' | 'off' | 'pregnant';
 
 export interface CycleForecast {
   latestStart: LocalDate;
@@ -27,19 +21,27 @@ export interface CycleForecast {
 }
 
 export interface CycleSummary {
-  /** One per entry, oldest first. */
-  cycles: Cycle[];
+  /** Newest first. */
+  entries: PeriodEntry[];
+  /** The lengths of the last six valid cycles, newest first. */
+  recentLengths: number[];
   averageDays: number | null;
+  /** A longer cycle probably spans an unrecorded period. */
+  outlierThresholdDays: number;
   /** Null without a valid cycle, and from 8 days after the expected start. */
   forecast: CycleForecast | null;
 }
 
-function isValidLength(lengthDays: number | null): lengthDays is number {
-  return (
-    lengthDays !== null &&
-    lengthDays >= MIN_CYCLE_DAYS &&
-    lengthDays <= MAX_CYCLE_DAYS
-  );
+export interface Cycle {
+  lengthDays: number;
+  /** False when `lengthDays` is outside the range that is averaged. */
+  isValid: boolean;
+  /** The probable start of an unrecorded period within the cycle. */
+  missedStart: LocalDate | null;
+}
+
+function isValidLength(lengthDays: number): boolean {
+  return lengthDays >= MIN_CYCLE_DAYS && lengthDays <= MAX_CYCLE_DAYS;
 }
 
 function getRoundedMean(values: readonly number[]): number {
@@ -56,49 +58,17 @@ function getMedian(values: readonly number[]): number {
   );
 }
 
-export function summarizeCycles(
-  entries: readonly PeriodEntry[],
-  today: LocalDate
-): CycleSummary {
-  const sortedEntries = [...entries].sort((a, b) =>
-    a.startDate < b.startDate ? -1 : 1
-  );
-  const measuredCycles = sortedEntries.map((entry, index) => {
-    const nextEntry = sortedEntries[index + 1];
-    const lengthDays = nextEntry
-      ? getElapsedDays(entry.startDate, nextEntry.startDate)
-      : null;
-    return { entry, lengthDays };
-  });
-  const recentLengths = measuredCycles
-    .map(cycle => cycle.lengthDays)
-    .filter(isValidLength)
-    .slice(-AVERAGED_CYCLE_COUNT);
-  const outlierThreshold =
-    recentLengths.length >= MIN_CYCLES_FOR_OUTLIERS
-      ? getMedian(recentLengths) * OUTLIER_MEDIAN_RATIO
-      : Infinity;
-  const cycles = measuredCycles.map(cycle => ({
-    ...cycle,
-    isOutlier: (cycle.lengthDays ?? 0) > outlierThreshold,
-  }));
-
-  const latestEntry = sortedEntries.at(-1);
-  if (!latestEntry || recentLengths.length === 0) {
-    return { cycles, averageDays: null, forecast: null };
+/** Stops at the sixth valid cycle, so older `entries` cost no date arithmetic. */
+function getRecentLengths(entries: readonly PeriodEntry[]): number[] {
+  const lengths: number[] = [];
+  let nextStart: LocalDate | undefined;
+  for (const { startDate } of entries) {
+    const lengthDays = nextStart ? getElapsedDays(startDate, nextStart) : 0;
+    if (isValidLength(lengthDays)) lengths.push(lengthDays);
+    if (lengths.length === AVERAGED_CYCLE_COUNT) break;
+    nextStart = startDate;
   }
-  const typicalLengths = recentLengths.filter(
-    length => length <= outlierThreshold
-  );
-  return {
-    cycles,
-    averageDays: getRoundedMean(recentLengths),
-    forecast: createForecast(
-      latestEntry.startDate,
-      getRoundedMean(typicalLengths),
-      today
-    ),
-  };
+  return lengths;
 }
 
 function createForecast(
@@ -116,22 +86,79 @@ function createForecast(
   };
 }
 
+export function summarizeCycles(
+  periods: readonly PeriodEntry[],
+  today: LocalDate
+): CycleSummary {
+  const entries = [...periods].sort(
+    (a, b) =>
+      Number(a.startDate < b.startDate) - Number(a.startDate > b.startDate)
+  );
+  const recentLengths = getRecentLengths(entries);
+  const outlierThresholdDays =
+    recentLengths.length >= MIN_CYCLES_FOR_OUTLIERS
+      ? getMedian(recentLengths) * OUTLIER_MEDIAN_RATIO
+      : Infinity;
+  const summary = { entries, recentLengths, outlierThresholdDays };
+
+  const [latestEntry] = entries;
+  if (!latestEntry || recentLengths.length === 0)
+    return { ...summary, averageDays: null, forecast: null };
+
+  const typicalDays = getRoundedMean(
+    recentLengths.filter(length => length <= outlierThresholdDays)
+  );
+  return {
+    ...summary,
+    averageDays: getRoundedMean(recentLengths),
+    forecast: createForecast(latestEntry.startDate, typicalDays, today),
+  };
+}
+
+/** Describes the cycle between the consecutive starts `start` and `nextStart`. */
+export function measureCycle(
+  start: LocalDate,
+  nextStart: LocalDate,
+  outlierThresholdDays: number
+): Cycle {
+  const lengthDays = getElapsedDays(start, nextStart);
+  return {
+    lengthDays,
+    isValid: isValidLength(lengthDays),
+    missedStart:
+      lengthDays > outlierThresholdDays
+        ? addLocalDays(start, Math.round(lengthDays / 2))
+        : null,
+  };
+}
+
+export function getTrackingStatus(profile: Profile | null): TrackingStatus {
+  if (!profile?.periodTracking) return 'off';
+  return isPregnant(profile) ? 'pregnant' : 'active';
+}
+
+type ReminderTables = Pick<Tables, 'profile' | 'periods' | 'settings'>;
+
 /**
  * Returns the forecast that still needs a supply reminder, which is due from
  * its `windowStart`. Returns null while tracking is off, during pregnancy,
  * and after the reminder for the latest cycle was answered.
  */
 export function getUnansweredForecast(
-  {
-    profile,
-    periods,
-    settings,
-  }: Pick<Tables, 'profile' | 'periods' | 'settings'>,
+  { profile, periods, settings }: ReminderTables,
   today: LocalDate
 ): CycleForecast | null {
-  if (!profile?.periodTracking || isPregnant(profile)) return null;
+  if (getTrackingStatus(profile) !== 'active') return null;
   const { forecast } = summarizeCycles(periods, today);
   return forecast?.latestStart === settings.answeredCycleStart
     ? null
     : forecast;
+}
+
+export function isSupplyReminderDue(
+  tables: ReminderTables,
+  today: LocalDate
+): boolean {
+  const forecast = getUnansweredForecast(tables, today);
+  return forecast !== null && today >= forecast.windowStart;
 }

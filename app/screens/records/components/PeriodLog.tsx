@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/CardSegment';
+import { useListProps } from '@/components/screen/ScrollContent';
+import { TiltedBand } from '@/components/screen/TiltedBand';
+import { useAppStore } from '@/contexts/StoreContext';
+import type { PeriodDraft } from '@/domain/periodEntry';
+
+import { selectCycleSummary } from '../selectors';
+import { Overview } from './Overview';
+import { PeriodRow } from './PeriodRow';
+
+/** The cards above the log leave room for at most this many rows on a phone. */
+const INITIAL_ROW_COUNT = 6;
+/** In viewport heights. */
+const RENDER_WINDOW_SIZE = 9;
+const MIN_SCALE_DAYS = 32;
+
+interface PeriodLogProps {
+  hasFab: boolean;
+  onEdit: (draft: PeriodDraft) => void;
+}
+
+export const PeriodLog = memo(function PeriodLog({
+  hasFab,
+  onEdit,
+}: PeriodLogProps): ReactElement {
+  const { t } = useTranslation();
+  const listProps = useListProps(hasFab);
+  const today = useAppStore(state => state.today);
+  const { entries, recentLengths, outlierThresholdDays } =
+    useAppStore(selectCycleSummary);
+  const scaleDays = Math.max(MIN_SCALE_DAYS, ...recentLengths);
+  return (
+    <FlatList
+      {...listProps}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      data={entries}
+      keyExtractor={entry => String(entry.id)}
+      ListHeaderComponent={
+        <>
+          <TiltedBand />
+          <Overview onAdd={() => onEdit({ startDate: today })} />
+          {entries.length > 0 && (
+            <CardSegment isFirst>
+              <AppText role="heading" variant="subheading" style={styles.title}>
+                {t('records.log.title')}
+              </AppText>
+            </CardSegment>
+          )}
+        </>
+      }
+      renderItem={({ item, index }) => (
+        <PeriodRow
+          entry={item}
+          nextStart={entries[index - 1]?.startDate}
+          today={today}
+          scaleDays={scaleDays}
+          outlierThresholdDays={outlierThresholdDays}
+          isLast={index === entries.length - 1}
+          onEdit={onEdit}
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: 14 },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { RowContent } from '@/components/RowContent';
+import { useAppStore } from '@/contexts/StoreContext';
+import { coversDate, getCycleDay, isPeriodOngoing } from '@/domain/periodEntry';
+
+import { usePeriodActions } from '../hooks/usePeriodActions';
+import { selectCycleSummary } from '../selectors';
+
+/** Records today as the start or the end of a period with one tap. */
+export function QuickEntryCard(): ReactElement {
+  const { t } = useTranslation();
+  const today = useAppStore(state => state.today);
+  const { entries } = useAppStore(selectCycleSummary);
+  const { startToday, endToday } = usePeriodActions();
+  const [latestEntry] = entries;
+
+  if (latestEntry && isPeriodOngoing(latestEntry, today)) {
+    const day = getCycleDay(latestEntry, today);
+    return (
+      <Card style={styles.card}>
+        <RowContent
+          icon="water"
+          iconTone="rose"
+          title={t('records.today.ongoing', { day })}
+        />
+        <Button
+          label={t('records.today.end')}
+          icon="check-bold"
+          variant="tonal"
+          onPress={() => endToday(latestEntry)}
+        />
+      </Card>
+    );
+  }
+  if (entries.some(entry => coversDate(entry, today))) {
+    return (
+      <Card style={styles.card}>
+        <RowContent
+          icon="check-bold"
+          iconTone="rose"
+          title={t('records.today.recorded')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <RowContent
+        icon="calendar-heart"
+        iconTone="rose"
+        title={t('records.today.idle')}
+      />
+      <Button
+        label={t('records.today.start')}
+        icon="water"
+        onPress={startToday}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 14, gap: 10 },
+});
