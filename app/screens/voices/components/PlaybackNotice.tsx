@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import type { PlaybackStatus } from '../hooks/useVoicePlayback';
+
+interface PlaybackNoticeProps extends PropsWithChildren {
+  status: PlaybackStatus;
+}
+
+/** Explains a `status` other than idle or playing. `children` show on 'failed'. */
+export function PlaybackNotice({
+  status,
+  children,
+}: PlaybackNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const messages: Partial<Record<PlaybackStatus, string>> = {
+    blocked: t('voices.blocked'),
+    failed: t('voices.unplayable'),
+  };
+  const message = messages[status];
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Notice text={message} icon="volume-off" tone="error">
+      {status === 'failed' && children}
+    </Notice>
+  );
+}

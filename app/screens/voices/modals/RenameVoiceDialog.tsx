@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { useAppStore } from '@/contexts/StoreContext';
+import type { VoiceClip } from '@/domain/tables';
+
+import { VoiceLabelField } from '../components/VoiceLabelField';
+import { useVoiceLabel } from '../hooks/useVoiceLabel';
+
+interface RenameVoiceDialogProps {
+  voice: VoiceClip;
+  onDismiss: () => void;
+}
+
+export function RenameVoiceDialog({
+  voice,
+  onDismiss,
+}: RenameVoiceDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const renameVoice = useAppStore(state => state.renameVoice);
+  const label = useVoiceLabel(voice.label);
+
+  async function saveLabel(): Promise<void> {
+    if (label.validateLabel() && (await renameVoice(voice.slot, label.text)))
+      onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('voices.rename')}
+      confirmLabel={t('common.save')}
+      hasInput
+      onConfirm={saveLabel}
+      onDismiss={onDismiss}
+    >
+      <VoiceLabelField label={label} />
+    </ConfirmDialog>
+  );
+}
