@@ -1,8 +1,19 @@
 import type { EmergencyServices } from '../../EmergencyServices';
 import type { Logger } from '../../Logger';
+import { createDeviceKeepAwake } from './createDeviceKeepAwake';
+import { createDeviceLocationProvider } from './createDeviceLocationProvider';
+import { createDeviceTorch } from './createDeviceTorch';
+import { deviceDialer } from './deviceDialer';
+import { deviceSmsComposer } from './deviceSmsComposer';
 
 export function createDeviceEmergencyServices(
-  _logger: Logger
+  logger: Logger
 ): EmergencyServices {
-  return {};
+  return {
+    dialer: deviceDialer,
+    keepAwake: createDeviceKeepAwake(logger),
+    locationProvider: createDeviceLocationProvider(logger),
+    smsComposer: deviceSmsComposer,
+    torch: createDeviceTorch(logger),
+  };
 }

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { TouchableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
+import type { IconName } from '@/constants/icons';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsCompact } from '@/hooks/useLayoutMode';
+
+interface ActionTileProps {
+  variant: 'signal' | 'call';
+  icon: IconName;
+  title: string;
+  caption: string;
+  /** Replaces the texts as the accessible name. */
+  label?: string;
+  onPress: () => void;
+}
+
+export function ActionTile({
+  variant,
+  icon,
+  title,
+  caption,
+  label,
+  onPress,
+}: ActionTileProps): ReactElement {
+  const { tones } = useAppTheme();
+  const isCompact = useIsCompact();
+  const isCall = variant === 'call';
+  return (
+    <TouchableCard
+      aria-label={label}
+      tone={isCall ? undefined : 'accent'}
+      onPress={onPress}
+      style={[styles.tile, isCompact && styles.compactTile]}
+    >
+      <Icon
+        name={icon}
+        color={tones[isCall ? 'error' : 'accent'].foreground}
+        size={isCompact ? 26 : 32}
+      />
+      <View style={styles.text}>
+        <AppText variant={isCall ? 'heading' : 'subheading'}>{title}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {caption}
+        </AppText>
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: LARGE_TOUCH_SIZE + 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 12,
+  },
+  compactTile: { gap: 8, paddingVertical: 8 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { CARD_GAP, CARD_RADIUS } from '@/constants/layout';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useGutter } from '@/hooks/useGutter';
+import { useIsCompact } from '@/hooks/useLayoutMode';
+
+/** It is pinned, so its text scale is capped to leave room for the steps. */
+const MAX_FONT_SCALE = 1.4;
+
+/** Continues the emergency header. */
+export function TsunamiWarning(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const gutter = useGutter();
+  const isCompact = useIsCompact();
+  return (
+    <View
+      style={[
+        styles.band,
+        { backgroundColor: colors.emergencyHeader, paddingHorizontal: gutter },
+      ]}
+    >
+      <View style={[styles.card, { backgroundColor: colors.accent }]}>
+        {!isCompact && (
+          <Icon name="tsunami" color={colors.onAccent} size={40} />
+        )}
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant="rowTitle"
+            color="onAccent"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {t('afterShaking.tsunami.title')}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="onAccent"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {t('afterShaking.tsunami.description')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { paddingBottom: 10 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: CARD_GAP,
+    padding: 12,
+    borderRadius: CARD_RADIUS,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
+import { CARD_GAP, MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+interface MessageCardProps extends PropsWithChildren {
+  leading: ReactNode;
+  title: string;
+  description?: string;
+  onClose: () => void;
+}
+
+/** The frame of each message state. It is inline, because iOS cannot present the composer while a Modal closes. */
+export function MessageCard({
+  leading,
+  title,
+  description,
+  onClose,
+  children,
+}: MessageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  useAnnouncement(title);
+  return (
+    <Card style={[styles.card, { borderColor: colors.primary }]}>
+      <View style={styles.titleRow}>
+        {leading}
+        <AppText role="heading" variant="subheading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          hitSlop={(LARGE_TOUCH_SIZE - MIN_TOUCH_SIZE) / 2}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      </View>
+      {description ? (
+        <AppText color="onSurfaceVariant">{description}</AppText>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, padding: 14, gap: 10 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
+  title: { flex: 1 },
+  closeButton: { marginRight: -8, marginLeft: -12 },
+});

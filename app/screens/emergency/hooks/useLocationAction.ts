@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { LocationPermission } from '@/services/LocationProvider';
+
+export interface FixAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** Returns the action that makes location available, or null if none is needed. */
+export function useLocationAction(
+  permission: LocationPermission | null,
+  requestPermission: () => void
+): FixAction | null {
+  const { t } = useTranslation();
+  const { locationProvider, systemSettings } = useServices();
+  if (permission === null || permission === 'granted') return null;
+  if (permission === 'undetermined')
+    return { label: t('location.allow'), onPress: requestPermission };
+  return {
+    label: t('common.openSettings'),
+    onPress: () =>
+      permission === 'disabled'
+        ? locationProvider.openSettings()
+        : systemSettings.open(),
+  };
+}
