@@ -20,11 +20,14 @@ export interface TableWriter {
   /**
    * Writes `tables` to the journal, which is the commit point of a
    * replacement, then calls `onCommit` before any other write can start.
+   * After a rejection, the next flush discards whatever the write left.
    */
   commitJournal(tables: Tables, onCommit: () => void): Promise<void>;
-  removeCorruptCopies(): Promise<void>;
   removeAllKeys(): Promise<void>;
 }
+
+const TABLE_KEYS = TABLE_NAMES.map(getTableKey);
+const CORRUPT_KEYS = TABLE_KEYS.map(getCorruptKey);
 
 /** Serialises every write. Each flush stores the latest `getTables()`. */
 export function createTableWriter(
@@ -34,6 +37,7 @@ export function createTableWriter(
   const enqueueTask = createTaskQueue();
   const dirtyNames = new Set<TableName>();
   let isJournalPending = false;
+  let hasRejectedJournal = false;
   let isVersionWritten = false;
 
   function markDirty(names: readonly TableName[]): void {
@@ -59,11 +63,21 @@ export function createTableWriter(
     for (const name of names) {
       await storage.setItem(getTableKey(name), JSON.stringify(tables[name]));
     }
-    if (isJournalPending) await storage.removeItem(JOURNAL_KEY);
+    // The corrupt copies belong to the replaced data.
+    if (isJournalPending) await removeKeys([...CORRUPT_KEYS, JOURNAL_KEY]);
     isJournalPending = false;
   }
 
+  /** On iOS a rejected write can still be stored, and launch would replay it. */
+  async function discardRejectedJournal(): Promise<void> {
+    // writeTables overwrites a pending journal.
+    if (!isJournalPending && (await storage.getItem(JOURNAL_KEY)) !== null)
+      await storage.removeItem(JOURNAL_KEY);
+    hasRejectedJournal = false;
+  }
+
   async function writeDirtyTables(): Promise<void> {
+    if (hasRejectedJournal) await discardRejectedJournal();
     const names = TABLE_NAMES.filter(name => dirtyNames.has(name));
     if (names.length === 0) return;
     dirtyNames.clear();
@@ -79,23 +93,25 @@ export function createTableWriter(
     for (const key of keys) await storage.removeItem(key);
   }
 
-  const tableKeys = TABLE_NAMES.map(getTableKey);
-  const corruptKeys = tableKeys.map(getCorruptKey);
   return {
     markDirty,
     markJournalPending,
     flush: () => enqueueTask(writeDirtyTables),
     commitJournal: (tables, onCommit) =>
       enqueueTask(async () => {
-        await storage.setItem(JOURNAL_KEY, JSON.stringify(tables));
+        try {
+          await storage.setItem(JOURNAL_KEY, JSON.stringify(tables));
+        } catch (error) {
+          hasRejectedJournal = true;
+          throw error;
+        }
         markJournalPending();
         onCommit();
       }),
-    removeCorruptCopies: () => enqueueTask(() => removeKeys(corruptKeys)),
     removeAllKeys: () =>
       enqueueTask(() => {
         isVersionWritten = false;
-        return removeKeys([...tableKeys, ...corruptKeys, SCHEMA_VERSION_KEY]);
+        return removeKeys([...TABLE_KEYS, ...CORRUPT_KEYS, SCHEMA_VERSION_KEY]);
       }),
   };
 }

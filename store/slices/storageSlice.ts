@@ -34,7 +34,7 @@ export interface StorageSlice {
   flushWrites(): Promise<boolean>;
   /** Replaces all data atomically. After a rejection nothing has changed. */
   replaceTables(tables: Tables): Promise<void>;
-  /** Resets all data atomically, then removes every storage key. */
+  /** Like replaceTables with the defaults, then removes every storage key. */
   clearTables(): Promise<void>;
   dismissCorruptNotice(): void;
 }
@@ -143,20 +143,18 @@ export function createStorageSlice({
   }
 
   async function replaceTables(tables: Tables): Promise<void> {
-    await enqueueRead(() =>
-      writer.commitJournal(tables, () =>
-        publishStoredTables(tables, {
-          unreadableTables: [],
-          hasCorruptData: false,
-        })
-      )
-    );
-    await flushWrites();
-    await writer
-      .removeCorruptCopies()
-      .catch(error =>
-        logger.logError('Removing the corrupt copies failed', error)
+    try {
+      await enqueueRead(() =>
+        writer.commitJournal(tables, () =>
+          publishStoredTables(tables, {
+            unreadableTables: [],
+            hasCorruptData: false,
+          })
+        )
       );
+    } finally {
+      await flushWrites();
+    }
   }
 
   return {
@@ -177,7 +175,12 @@ export function createStorageSlice({
     },
     clearTables: async () => {
       await replaceTables(DEFAULT_TABLES);
-      await writer.removeAllKeys();
+      // The reset is committed, so a leftover key is overwritten with defaults.
+      await writer
+        .removeAllKeys()
+        .catch(error =>
+          logger.logError('Removing the storage keys failed', error)
+        );
     },
     dismissCorruptNotice: () => set({ hasCorruptData: false }),
   };
