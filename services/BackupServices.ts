@@ -1,1 +1,7 @@
-export type BackupServices = Record<never, never>;
+import type { DonationReportSource } from './DonationReportSource';
+import type { FilePicker } from './FilePicker';
+
+export interface BackupServices {
+  donationReportSource: DonationReportSource;
+  filePicker: FilePicker;
+}

@@ -10,6 +10,10 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { SectionTitle } from '@/components/SectionTitle';
 
+import { DeleteProfileRow } from './components/DeleteProfileRow';
+import { ExportRow } from './components/ExportRow';
+import { ImportRow } from './components/ImportRow';
+
 const EMERGENCY_LINKS = [
   {
     key: 'contacts',
@@ -64,6 +68,12 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate(route)}
             />
           ))}
+        </ListCard>
+        <SectionTitle title={t('more.dataSection')} />
+        <ListCard>
+          <ExportRow />
+          <ImportRow />
+          <DeleteProfileRow />
         </ListCard>
       </ScrollContent>
     </Screen>

@@ -1,3 +1,24 @@
-export function RestoreButton(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useImport } from '@/components/backup/useImport';
+import { Button } from '@/components/Button';
+
+export function RestoreButton(): ReactElement {
+  const { t } = useTranslation();
+  const { isPicking, startImport, dialog } = useImport();
+  return (
+    <>
+      <Button
+        testID="import-button"
+        label={t('import.restoreButton')}
+        icon="tray-arrow-down"
+        variant="text"
+        isSmall
+        isBusy={isPicking}
+        onPress={startImport}
+      />
+      {dialog}
+    </>
+  );
 }

@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { useAppStore } from '@/contexts/StoreContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import type { ExportResult } from '@/store/slices/backupSlice';
+
+import { TaskRow } from './TaskRow';
+
+/** Returns null after a complete export: the share sheet does not report whether the file was saved. */
+function formatResult(result: ExportResult, t: TFunction): string | null {
+  if ('error' in result) return t(`export.errors.${result.error}`);
+  if (result.omittedVoiceLabels.length === 0) return null;
+  return t('export.voicesOmitted', {
+    labels: result.omittedVoiceLabels.join(t('common.listSeparator')),
+  });
+}
+
+export function ExportRow(): ReactElement {
+  const { t } = useTranslation();
+  const exportData = useAppStore(state => state.exportData);
+  const [result, setResult] = useState<ExportResult | null>(null);
+  const { isRunning, runTask } = useExclusiveTask(async () => {
+    setResult(null);
+    setResult(await exportData());
+  });
+  const message = result && formatResult(result, t);
+  useAnnouncement(message);
+  return (
+    <View>
+      <TaskRow
+        testID="export-button"
+        icon="export-variant"
+        iconTone="violet"
+        title={t('export.title')}
+        description={t('export.description')}
+        progressText={isRunning ? t('export.progress') : null}
+        onPress={runTask}
+      />
+      {result && message ? (
+        <View role="alert" accessible style={styles.notice}>
+          <Notice
+            icon="alert"
+            tone={'error' in result ? 'error' : 'accent'}
+            text={message}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: 12 },
+});

@@ -1,0 +1,34 @@
+import type { ParseKeys } from 'i18next';
+
+import { I18N_INSTANCES, resolveLanguage } from '@/content/i18n';
+import { useServices } from '@/contexts/ServicesContext';
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { useStoreApi } from '@/contexts/StoreContext';
+
+type ShowResult = (
+  textKey: ParseKeys,
+  action?: { labelKey: ParseKeys; onPress: () => void }
+) => void;
+
+/**
+ * Returns a function that shows a snackbar in the language that is stored when
+ * it is called: an import or a deletion replaces the language setting.
+ */
+export function useShowReplacementResult(): ShowResult {
+  const { localeProvider } = useServices();
+  const store = useStoreApi();
+  const showSnackbar = useShowSnackbar();
+  return (textKey, action) => {
+    const language = resolveLanguage(
+      store.getState().tables.settings.language,
+      localeProvider.getLanguageTags()
+    );
+    const { t } = I18N_INSTANCES[language];
+    showSnackbar({
+      text: t(textKey),
+      actions: action && [
+        { label: t(action.labelKey), onPress: action.onPress },
+      ],
+    });
+  };
+}

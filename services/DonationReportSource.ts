@@ -1,0 +1,5 @@
+import type { DonationReport } from '@/content/donations/donationReports';
+
+export interface DonationReportSource {
+  getReports(): readonly DonationReport[];
+}
