@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useLayoutMode';
+
 import { AppText } from './AppText';
 import { MascotDisc } from './mascot/MascotDisc';
 import type { MascotPose } from './mascot/poses';
@@ -18,9 +20,10 @@ export function EmptyState({
   pose = 'puzzled',
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.container}>
-      <MascotDisc pose={pose} size={140} />
+      <MascotDisc pose={pose} size={isCompact ? 104 : 140} />
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>

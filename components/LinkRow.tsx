@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -17,7 +17,11 @@ interface LinkProps extends RowContentProps {
 
 function Chevron(): ReactElement {
   const { colors } = useAppTheme();
-  return <Icon name="chevron-right" color={colors.onSurfaceVariant} />;
+  return (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+    </View>
+  );
 }
 
 /** A tappable row for a ListCard. */
@@ -58,6 +62,7 @@ export function LinkCard({
 }
 
 const styles = StyleSheet.create({
+  chevron: { marginHorizontal: -5 },
   row: { paddingVertical: 12 },
   card: { padding: 14 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone, ToneName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CARD_GAP } from '@/constants/layout';
+import { useIsCompact } from '@/hooks/useLayoutMode';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -24,9 +25,10 @@ export function RowContent({
   description,
   trailing,
 }: RowContentProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.row}>
-      <IconBadge icon={icon} tone={iconTone} />
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <IconBadge icon={icon} tone={iconTone} size={isCompact ? 36 : 44} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {description ? (
@@ -42,5 +44,6 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
+  compactRow: { gap: 8 },
   text: { flex: 1 },
 });

@@ -12,6 +12,7 @@ interface StepperProps {
   value: number;
   min: number;
   max: number;
+  step?: number;
   onChange: (value: number) => void;
 }
 
@@ -20,6 +21,7 @@ export function Stepper({
   value,
   min,
   max,
+  step = 1,
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function Stepper({
         label={t('common.decrease', { label })}
         color="onPrimaryContainer"
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onChange(Math.max(min, value - step))}
         style={buttonStyle}
       />
       <AppText
@@ -52,7 +54,7 @@ export function Stepper({
         label={t('common.increase', { label })}
         color="onPrimaryContainer"
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => onChange(Math.min(max, value + step))}
         style={buttonStyle}
       />
     </View>

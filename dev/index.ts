@@ -1,9 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { InteractionManager } from 'react-native';
 
 import { PreviewApp } from './preview/PreviewApp';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { applyScenario } from './scenarios/applyScenario';
+
+// With a deadline, react-native-web renders list batches on a timer, as a phone
+// does. Its default, requestIdleCallback, can stall while no frame is drawn.
+InteractionManager.setDeadline(16);
 
 const services = createPreviewServices();
 Object.assign(globalThis, { fakeServices: services });

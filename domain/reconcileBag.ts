@@ -9,7 +9,7 @@ import { updateStreak } from './streak';
 import type { DailySuggestion, TableName, Tables } from './tables';
 
 /** The tables that reconcileBag and its plan read or write. */
-export const BAG_TABLE_NAMES: readonly TableName[] = [
+const BAG_TABLE_NAMES: readonly TableName[] = [
   'profile',
   'customItems',
   'itemStates',
@@ -17,6 +17,10 @@ export const BAG_TABLE_NAMES: readonly TableName[] = [
   'dailySuggestion',
   'reviewCycle',
 ];
+
+export function includesBagTable(names: readonly TableName[]): boolean {
+  return names.some(name => BAG_TABLE_NAMES.includes(name));
+}
 
 interface ReconcileContext {
   plan: readonly PlanEntry[];

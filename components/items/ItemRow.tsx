@@ -5,23 +5,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { BagItem } from '@/content/items/bagItems';
-import { formatQuantitySummary } from '@/content/items/formatQuantity';
+import { formatQuantity } from '@/content/items/formatQuantity';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { getExpiryStatus } from '@/domain/expiry';
 import { isApplicable } from '@/domain/plan';
-import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { selectHousehold, selectItemStates } from '@/store/selectors';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { CheckMark } from '../CheckMark';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { ExpiryFlag } from './ExpiryFlag';
 import { ItemBadge } from './ItemBadge';
 import { ItemDetails } from './ItemDetails';
+import { ItemExpiry } from './ItemExpiry';
 import { useItemActions } from './useItemActions';
 
 interface ItemRowProps {
@@ -38,21 +36,17 @@ export const ItemRow = memo(function ItemRow({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const language = useLanguage();
+  const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const household = useAppStore(selectHousehold);
-  const today = useAppStore(state => state.today);
   const itemState = useAppStore(state => selectItemStates(state).get(item.id));
-  const { toggleItem, addToShoppingList } = useItemActions(item);
+  const { toggleItem } = useItemActions(item);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const { title } = item.text[language];
+  const { title, guide } = item.text[language];
   const { checked = false, skipped = false, expiry, note } = itemState ?? {};
   const isRequired = !skipped && isApplicable(item, household);
-  const summary = isRequired
-    ? formatQuantitySummary(t, item, household, language)
-    : t(skipped ? 'item.skipped' : 'item.notApplicable');
-  const needsReplacement =
-    isRequired && expiry && getExpiryStatus(expiry, today) !== 'valid';
+  const amount = formatQuantity(t, item, household);
 
   return (
     <View testID={isRepeat ? undefined : `item-row-${item.id}`}>
@@ -77,7 +71,7 @@ export const ItemRow = memo(function ItemRow({
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.summary}
         >
-          {!isStacked && <ItemBadge item={item} size={40} />}
+          {!isStacked && <ItemBadge item={item} size={isCompact ? 30 : 40} />}
           <View style={styles.text}>
             <AppText
               variant="rowTitle"
@@ -85,19 +79,19 @@ export const ItemRow = memo(function ItemRow({
             >
               {title}
             </AppText>
-            {summary ? (
+            {isRequired && amount ? (
               <AppText variant="caption" color="onSurfaceVariant">
-                {summary}
+                <AppText variant="captionBold" color="primary">
+                  {amount}
+                </AppText>
+                {guide && ` · ${guide}`}
               </AppText>
             ) : null}
-            {isRequired && expiry ? (
-              <View style={styles.flag}>
-                <ExpiryFlag
-                  expiry={expiry}
-                  itemId={isRepeat ? undefined : item.id}
-                />
-              </View>
-            ) : null}
+            {!isRequired && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {t(skipped ? 'item.skipped' : 'item.notApplicable')}
+              </AppText>
+            )}
           </View>
           {note ? (
             <Icon
@@ -112,15 +106,8 @@ export const ItemRow = memo(function ItemRow({
           />
         </Touchable>
       </View>
-      {needsReplacement ? (
-        <Button
-          label={t('item.addToShoppingList')}
-          icon="cart-plus"
-          variant="tonal"
-          isSmall
-          onPress={addToShoppingList}
-          style={styles.replaceButton}
-        />
+      {isRequired && expiry ? (
+        <ItemExpiry item={item} expiry={expiry} hasTestID={!isRepeat} />
       ) : null}
       {isExpanded && <ItemDetails item={item} itemState={itemState} />}
     </View>
@@ -144,6 +131,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, marginLeft: 5 },
-  flag: { marginTop: 4 },
-  replaceButton: { marginBottom: 12 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsCompact } from '@/hooks/useLayoutMode';
 
 import { AppText } from '../AppText';
 import { TouchableCard } from '../Card';
@@ -29,6 +30,7 @@ export function ChoiceCard({
   ...content
 }: ChoiceCardProps): ReactElement {
   const { colors } = useAppTheme();
+  const isCompact = useIsCompact();
   const iconTone = isSelected
     ? { container: colors.primary, foreground: colors.onPrimary }
     : 'primary';
@@ -42,16 +44,23 @@ export function ChoiceCard({
       style={[
         styles.card,
         isTile && styles.tile,
+        isCompact && styles.compactCard,
         { borderColor: isSelected ? colors.primary : colors.surface },
       ]}
     >
       {isTile ? (
         <>
           <View style={styles.tileHeader}>
-            <IconBadge icon={content.icon} tone={iconTone} />
+            <IconBadge
+              icon={content.icon}
+              tone={iconTone}
+              size={isCompact ? 30 : 44}
+            />
             {checkMark}
           </View>
-          <AppText variant="rowTitle">{content.title}</AppText>
+          <AppText variant={isCompact ? 'captionBold' : 'rowTitle'}>
+            {content.title}
+          </AppText>
         </>
       ) : (
         <RowContent {...content} iconTone={iconTone} trailing={checkMark} />
@@ -63,5 +72,6 @@ export function ChoiceCard({
 const styles = StyleSheet.create({
   card: { borderWidth: 2, padding: 13 },
   tile: { flexBasis: '40%', flexGrow: 1, minHeight: 112, gap: 8 },
+  compactCard: { minHeight: 0, padding: 9, gap: 4 },
   tileHeader: { flexDirection: 'row', justifyContent: 'space-between' },
 });

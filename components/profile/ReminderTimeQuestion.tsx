@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { ChoiceChip } from '../ChoiceChip';
 import { IconBadge } from '../IconBadge';
+import { Stepper } from '../Stepper';
 import type { QuestionProps } from './QuestionProps';
-import { TimePicker } from './TimePicker';
 
 const PRESET_TIMES = ['07:30', '12:00', '20:00', '21:30'];
 
@@ -18,7 +17,14 @@ export function ReminderTimeQuestion({
   onChange,
 }: QuestionProps): ReactElement {
   const { t } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [hour = 0, minute = 0] = draft.reminderTime.split(':').map(Number);
+
+  function setTime(...parts: [hour: number, minute: number]): void {
+    onChange({
+      reminderTime: parts.map(part => String(part).padStart(2, '0')).join(':'),
+    });
+  }
+
   return (
     <Card>
       <View style={styles.summary}>
@@ -41,20 +47,22 @@ export function ReminderTimeQuestion({
           />
         ))}
       </View>
-      <Button
-        label={t('profile.otherTime')}
-        icon="clock-outline"
-        variant="tonal"
-        isSmall
-        onPress={() => setIsPickerOpen(true)}
+      <Divider bold />
+      <Stepper
+        label={t('profile.hour')}
+        value={hour}
+        min={0}
+        max={23}
+        onChange={value => setTime(value, minute)}
       />
-      {isPickerOpen && (
-        <TimePicker
-          time={draft.reminderTime}
-          onSelect={reminderTime => onChange({ reminderTime })}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      <Stepper
+        label={t('profile.minute')}
+        value={minute}
+        min={0}
+        max={55}
+        step={5}
+        onChange={value => setTime(hour, value)}
+      />
     </Card>
   );
 }

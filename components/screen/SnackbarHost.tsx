@@ -49,20 +49,22 @@ export function SnackbarHost(): ReactElement | null {
         <AppText role="status" color="inverseOnSurface" style={styles.text}>
           {message.text}
         </AppText>
-        {message.actions?.map(({ label, onPress }) => (
-          <Touchable
-            key={label}
-            style={styles.action}
-            onPress={() => {
-              showSnackbar(null);
-              onPress();
-            }}
-          >
-            <AppText variant="label" color="inversePrimary">
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
+        <View style={styles.row}>
+          {message.actions?.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              style={styles.action}
+              onPress={() => {
+                showSnackbar(null);
+                onPress();
+              }}
+            >
+              <AppText variant="label" color="inversePrimary">
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
       </View>
     </Snackbar>
   );

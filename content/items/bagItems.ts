@@ -9,6 +9,8 @@ import { JA_ITEM_TEXTS } from './itemTexts.ja';
 /** A bundled or custom item, with its text in every language. */
 export interface BagItem extends ItemDefinition, PlanItem {
   text: Record<Language, ItemText>;
+  /** The user's own text, which a custom item has in place of `quantity`. */
+  customQuantity?: string;
 }
 
 export const BUNDLED_ITEMS: readonly BagItem[] = ITEM_DEFINITIONS.map(
@@ -27,7 +29,7 @@ export function createBagItems(customItems: readonly CustomItem[]): BagItem[] {
 }
 
 function convertCustomItem(item: CustomItem, index: number): BagItem {
-  const text = { title: item.name, guide: item.quantity, reason: '' };
+  const text = { title: item.name, guide: '', reason: '' };
   return {
     id: item.id,
     category: item.category,
@@ -38,6 +40,7 @@ function convertCustomItem(item: CustomItem, index: number): BagItem {
     isCustom: true,
     isPrivate: true,
     sourceIds: [],
+    customQuantity: item.quantity,
     text: { en: text, ja: text },
   };
 }

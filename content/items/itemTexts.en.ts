@@ -11,7 +11,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'portable-toilets': {
     title: 'Portable toilets',
-    guide: '5 a day for each person',
+    guide: '5 a day per person',
     reason:
       'Toilets stop flushing when the water does. Holding on, or drinking less to avoid going, makes you ill.',
   },
@@ -23,7 +23,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'body-wipes': {
     title: 'Large body wipes',
-    guide: '1 a day for each person',
+    guide: 'One a day per person',
     reason:
       'There may be no bath for about a week. One large wipe freshens your whole body.',
     keywords: 'wet',
@@ -44,14 +44,14 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'hand-sanitizer': {
     title: 'Disinfecting wipes',
-    guide: '10 a day for each person',
+    guide: 'Ten a day per person',
     reason:
       'With no water to wash in, clean hands before meals and after the toilet keep illness away.',
     keywords: 'hand sanitiser sanitizer alcohol',
   },
   'tooth-wipes': {
     title: 'Tooth wipes',
-    guide: '10 a day each, or mouthwash',
+    guide: 'Ten a day each, or mouthwash',
     reason:
       'An unclean mouth raises the risk of pneumonia. These need no water.',
     keywords: 'toothbrush',
@@ -108,7 +108,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   underwear: {
     title: 'Underwear',
-    guide: '3 days for each person',
+    guide: '3 days per person',
     reason:
       'Spares in your size may not reach the shelter, and washing is hard. Disposable pairs work too.',
     keywords: 'knickers panties bra',
@@ -176,7 +176,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   masks: {
     title: 'Masks',
-    guide: '1 a day for each person',
+    guide: 'One a day per person',
     reason:
       "They guard against infection and a dry throat, and cover your face on days when you can't wash it.",
   },
@@ -196,7 +196,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'heat-packs': {
     title: 'Heat packs',
-    guide: '2 a day for each person',
+    guide: 'Two a day per person',
     reason:
       'With the heating off, a pack on your back or belly takes the edge off a cold night.',
     keywords: 'kairo warmer',
@@ -217,7 +217,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'baby-diapers': {
     title: 'Baby diapers',
-    guide: '10 a day for each child in them',
+    guide: 'Ten a day per child',
     reason:
       'Donated diapers may be the wrong size. Swap yours for the next size up as your child grows.',
     keywords: 'nappies',
@@ -237,7 +237,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'baby-food': {
     title: 'Baby food and snacks',
-    guide: '3 meals a day for each child',
+    guide: '3 a day per child',
     reason:
       "Children may refuse food that they don't know, and allergy-safe meals are scarce. Pack what yours already eats.",
     keywords: 'allergy',
@@ -279,7 +279,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'pet-food': {
     title: 'Pet food',
-    guide: '5 to 7 days for each pet, with water',
+    guide: '5 to 7 days, with water',
     reason:
       'Aid for people comes first, and shelters may have no pet food at all. A familiar taste helps a nervous animal eat.',
     keywords: 'cat dog',
@@ -307,13 +307,13 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'drinking-water': {
     title: 'Drinking water',
-    guide: '3 L a day for each person',
+    guide: '3 L a day per person',
     reason:
       'The taps may stop for days. Water is heavy, so carry a little and keep the rest at home.',
   },
   'ready-to-eat-food': {
     title: 'Ready-to-eat food',
-    guide: '3 meals a day for each person',
+    guide: '3 a day per person',
     reason:
       'With no gas or power, you need food that you can open and eat. Pick things you actually like.',
     keywords: 'meals snacks',

@@ -282,7 +282,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'pet-food': {
     title: 'ペットフード',
-    guide: '1匹5〜7日分、飲み水も',
+    guide: '5〜7日分と飲み水',
     reason:
       '支援は人が優先で、避難所にペットの食べものがないこともあります。いつもの味なら、不安なときも食べやすいはず。',
     keywords: 'えさ ごはん ねこ いぬ',

@@ -50,14 +50,6 @@ export const PROFILE_STATES: ScreenState[] = [
     open: (driver: Driver) => answerQuestions(driver, stepCount),
   })),
   {
-    name: 'onboarding-time-picker',
-    scenario: 'fresh',
-    open: async driver => {
-      await answerQuestions(driver, 4);
-      await driver.click(driver.t('profile.otherTime'));
-    },
-  },
-  {
     name: 'onboarding-reveal',
     scenario: 'fresh',
     open: driver => answerQuestions(driver, 5),

@@ -1,6 +1,6 @@
 import { toLocalDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/dates';
-import { BAG_TABLE_NAMES, reconcileBag } from '@/domain/reconcileBag';
+import { includesBagTable, reconcileBag } from '@/domain/reconcileBag';
 import { DEFAULT_TABLES, TABLE_NAMES } from '@/domain/tables';
 import type { TableName, Tables } from '@/domain/tables';
 
@@ -37,10 +37,6 @@ export interface StorageSlice {
   /** Like replaceTables with the defaults, then removes every storage key. */
   clearTables(): Promise<void>;
   dismissCorruptNotice(): void;
-}
-
-function includesBagTable(names: readonly TableName[]): boolean {
-  return names.some(name => BAG_TABLE_NAMES.includes(name));
 }
 
 export function createStorageSlice({

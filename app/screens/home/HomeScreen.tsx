@@ -4,7 +4,9 @@ import { EmergencyButton } from '@/components/EmergencyButton';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
+import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { includesBagTable } from '@/domain/reconcileBag';
 
 import { DueNotices } from './components/DueNotices';
 import { HomeHero } from './components/HomeHero';
@@ -15,6 +17,9 @@ import { TodayCard } from './components/TodayCard';
 
 export function HomeScreen(): ReactElement {
   const { colors } = useAppTheme();
+  const isBagReadable = useAppStore(
+    state => !includesBagTable(state.unreadableTables)
+  );
   return (
     <Screen
       header={<StatusBarInset backgroundColor={colors.headerBackground} />}
@@ -23,7 +28,7 @@ export function HomeScreen(): ReactElement {
       <ScrollContent>
         <HomeHero />
         <TodayCard />
-        <StatRow />
+        {isBagReadable && <StatRow />}
         <PeriodBanner />
         <DueNotices />
         <Shortcuts />

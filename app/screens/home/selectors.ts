@@ -1,4 +1,5 @@
 import type { BagItem } from '@/content/items/bagItems';
+import { includesBagTable } from '@/domain/reconcileBag';
 import { isReviewDue } from '@/domain/review';
 import type { AppState } from '@/store/AppState';
 import {
@@ -25,12 +26,11 @@ export function selectSuggestedItem(state: AppState): BagItem | undefined {
 
 export function selectDayStatus(state: AppState): DayStatus {
   const { dailySuggestion, reviewCycle, streak } = state.tables;
+  if (includesBagTable(state.unreadableTables)) return 'unavailable';
   if (selectProgress(state).isComplete) {
     return isReviewDue(reviewCycle, state.today) ? 'reviewDue' : 'complete';
   }
-  if (dailySuggestion?.date !== state.today) {
-    return state.unreadableTables.length > 0 ? 'unavailable' : 'empty';
-  }
+  if (!dailySuggestion) return 'empty';
   if (dailySuggestion.completed) return 'done';
   if (streak.best === 0) return 'firstDay';
   return selectStreakCount(state) === 0 ? 'resumed' : 'pending';

@@ -46,7 +46,7 @@ export const itemsEn = {
     use_other: '{{count}} uses',
   },
   item: {
-    summary: '{{amount}} · {{guide}}',
+    packAmount: 'Pack {{amount}}',
     locations: { bag: 'In the bag', home: 'At home' },
     publicGuide: 'From public guidance',
     ownGuide: "Sonaneko's own guide",

@@ -76,7 +76,8 @@ export const profileEn = {
     nameLabel: 'Your name',
     nameHint: 'A nickname is fine. Up to {{max}} characters.',
     everyDayAt: 'Every day at',
-    otherTime: 'Choose another time',
+    hour: 'Hour',
+    minute: 'Minute',
     errors: {
       noHousehold: 'Choose at least one.',
       noWorry: 'Choose the one that is closest.',

@@ -85,7 +85,7 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
   },
   share: {
     title: 'そなえをシェア',
-    description: 'ストーリーズ用の画像をつくる',
+    description: 'ストーリーズ用の画像に',
     headlines: {
       today: 'きょう、そなえたもの',
       inProgress: '1日ひとつ、そなえ中',

@@ -54,7 +54,7 @@ export const homeJa: JapaneseTranslation<typeof homeEn> = {
     expiryDescription: '入れかえるものを見る',
     setup: {
       title: '緊急時の準備をチェック',
-      description: 'SMSを送る家族を登録しましょう',
+      description: 'SMSを送る家族を登録しよう',
     },
     comfort: {
       title: 'ヨルとひとやすみ',

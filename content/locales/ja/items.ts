@@ -40,7 +40,7 @@ export const itemsJa: JapaneseTranslation<typeof itemsEn> = {
     use_other: '{{count}}回分',
   },
   item: {
-    summary: '{{amount}}・{{guide}}',
+    packAmount: 'バッグに{{amount}}',
     locations: { bag: 'バッグに', home: '家の備蓄に' },
     publicGuide: '公的な目安から計算',
     ownGuide: 'そなねこ独自の目安',

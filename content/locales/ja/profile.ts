@@ -12,7 +12,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       topWorry: {
         label: 'いちばんの心配',
         title: 'いちばん\n心配なことは？',
-        hint: 'ひとつ選んでね。そこから先にそろえよう。',
+        hint: 'ひとつ選んでね。先にそろえるよ。',
       },
       periodTracking: {
         label: '生理の記録',
@@ -34,7 +34,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       alone: 'ひとり暮らし',
       partner: 'パートナー',
       children: '子ども',
-      parents: '親・介護が必要な家族',
+      parents: '親・介護の家族',
       pets: 'ペット',
       pregnant: '妊娠中',
     },
@@ -45,8 +45,8 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     },
     worries: {
       hygiene: { title: '生理・衛生', description: 'ナプキン、トイレ、お風呂' },
-      safety: { title: '身の安全', description: '暗い夜道や、避難所での防犯' },
-      health: { title: '体調・薬', description: '薬が切れる、具合が悪くなる' },
+      safety: { title: '身の安全', description: '夜道や避難所での防犯' },
+      health: { title: '体調・薬', description: '薬切れや、体調の悪化' },
       familyCare: {
         title: '家族のケア',
         description: '子ども、親、ペットのこと',
@@ -58,7 +58,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     },
     tracking: {
       on: { title: '記録する', description: '日付だけを、ワンタップで' },
-      off: { title: '今はしない', description: 'あとから設定で変えられます' },
+      off: { title: '今はしない', description: 'あとから変えられます' },
       privacyNote: '記録はこのスマホの中だけ。通知に「生理」とは表示しません。',
       pregnancyNote:
         '妊娠中は、ナプキンの確認をお休みします。記録はこのスマホの中だけに残ります。',
@@ -66,7 +66,8 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     nameLabel: 'あなたの名前',
     nameHint: 'ニックネームでもOK。{{max}}文字まで。',
     everyDayAt: '毎日',
-    otherTime: 'ほかの時刻を選ぶ',
+    hour: '時',
+    minute: '分',
     errors: {
       noHousehold: 'ひとつ以上選んでください。',
       noWorry: 'いちばん近いものを選んでください。',

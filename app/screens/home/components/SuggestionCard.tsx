@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -9,10 +9,11 @@ import { ItemBadge } from '@/components/items/ItemBadge';
 import { useItemActions } from '@/components/items/useItemActions';
 import { Tag } from '@/components/Tag';
 import type { BagItem } from '@/content/items/bagItems';
-import { formatQuantitySummary } from '@/content/items/formatQuantity';
+import { formatQuantity } from '@/content/items/formatQuantity';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useIsCompact } from '@/hooks/useLayoutMode';
 import { selectHousehold } from '@/store/selectors';
 
 import { CardHeading } from './CardHeading';
@@ -20,12 +21,13 @@ import { CardHeading } from './CardHeading';
 export function SuggestionCard({ item }: { item: BagItem }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isCompact = useIsCompact();
   const language = useLanguage();
   const household = useAppStore(selectHousehold);
   const setItemChecked = useAppStore(state => state.setItemChecked);
   const { skipItem } = useItemActions(item);
-  const { title, reason } = item.text[language];
-  const quantity = formatQuantitySummary(t, item, household, language);
+  const { title, reason, guide } = item.text[language];
+  const amount = formatQuantity(t, item, household);
 
   async function checkItem(): Promise<void> {
     if (await setItemChecked(item.id, true)) haptics.playSuccess();
@@ -40,7 +42,19 @@ export function SuggestionCard({ item }: { item: BagItem }): ReactElement {
         titleTestID="daily-item-title"
       />
       <AppText>{reason || t('home.customReason')}</AppText>
-      {quantity ? <Tag icon="bag-personal-outline" label={quantity} /> : null}
+      {amount ? (
+        <View style={styles.quantity}>
+          <Tag
+            icon="bag-personal-outline"
+            label={t('item.packAmount', { amount })}
+          />
+          {!isCompact && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {guide}
+            </AppText>
+          )}
+        </View>
+      ) : null}
       <Button
         testID="daily-item-button"
         label={t('home.gotIt')}
@@ -59,5 +73,12 @@ export function SuggestionCard({ item }: { item: BagItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  quantity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
   skipButton: { marginTop: -10, marginBottom: -14 },
 });
