@@ -14,19 +14,19 @@ function SourceRow({ source }: { source: Source }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasTitle = 'title' in source;
+  const gloss = hasTitle && language === 'en' ? source.englishGloss : undefined;
+  const note = hasTitle ? gloss : t('sources.descriptionNote');
   return (
     <View accessible style={styles.row}>
       <AppText variant="captionBold" color="primary">
         {source.publisher[language]}
       </AppText>
       <AppText variant="caption" selectable>
-        {hasTitle
-          ? source.title
-          : t('sources.description', { text: source.description[language] })}
+        {hasTitle ? source.title : source.description[language]}
       </AppText>
-      {hasTitle && language === 'en' && source.englishGloss ? (
+      {note ? (
         <AppText variant="caption" color="onSurfaceVariant">
-          {source.englishGloss}
+          {note}
         </AppText>
       ) : null}
     </View>

@@ -60,6 +60,15 @@ export const ARTICLE_DEFINITIONS = [
     keywords: 'pregnant pregnancy birth 妊娠 にんしん 妊婦 にんぷ 出産 産後',
   },
   {
+    id: 'children',
+    topic: 'family',
+    icon: 'human-male-child',
+    tone: 'accent',
+    itemIds: ['baby-diapers', 'baby-wipes', 'baby-food', 'maternal-handbook'],
+    households: ['children'],
+    keywords: 'children kids 子ども 子供 こども',
+  },
+  {
     id: 'infant-feeding',
     topic: 'family',
     icon: 'baby-bottle',
@@ -116,15 +125,6 @@ export const ARTICLE_DEFINITIONS = [
     worry: 'health',
     keywords:
       'mental health stress anxiety sleep 心 こころ 不安 ふあん ストレス',
-  },
-  {
-    id: 'children',
-    topic: 'family',
-    icon: 'human-male-child',
-    tone: 'accent',
-    itemIds: ['baby-diapers', 'baby-wipes', 'baby-food', 'maternal-handbook'],
-    households: ['children'],
-    keywords: 'children kids 子ども 子供 こども',
   },
   {
     id: 'earthquake',

@@ -12,6 +12,7 @@ export const articlesEn = {
       home: 'At home',
     },
     minutes: '{{minutes}} min',
+    minutesAndTopic: '{{minutes}} min · {{topic}}',
     read: 'Read',
     progress: '{{readCount}} of {{total}} read',
     resultCount_one: '{{count}} article found',
@@ -34,7 +35,7 @@ export const articlesEn = {
     sourceCount_other: '{{count}} sources',
     readMark: "I've read this",
     sensitiveReadMark:
-      "This article isn't marked for you, in case someone checks your phone.",
+      "This one isn't marked automatically, in case someone checks your phone.",
     relatedItems: 'For your bag',
     sources: 'Sources',
     disclaimer:
@@ -44,6 +45,6 @@ export const articlesEn = {
     title: 'Read more',
   },
   sources: {
-    description: '{{text}} (a description, not the title)',
+    descriptionNote: "A description, not the page's title",
   },
 };

@@ -15,6 +15,7 @@ export const articlesJa: JapaneseTranslation<typeof articlesEn> = {
       home: '暮らし',
     },
     minutes: '約{{minutes}}分',
+    minutesAndTopic: '約{{minutes}}分・{{topic}}',
     read: '読了',
     progress: '{{total}}本中{{readCount}}本を読みました',
     resultCount_other: '{{count}}本見つかりました',
@@ -47,6 +48,6 @@ export const articlesJa: JapaneseTranslation<typeof articlesEn> = {
     title: '関連するよみもの',
   },
   sources: {
-    description: '{{text}}（ページ名ではなく、内容の説明です）',
+    descriptionNote: 'ページ名ではなく、内容の説明です',
   },
 };

@@ -46,8 +46,10 @@ export const ArticleCard = memo(function ArticleCard({
         ) : null}
         <View style={styles.details}>
           <AppText variant="caption" color="onSurfaceVariant">
-            {t('articles.minutes', { minutes })} ·{' '}
-            {t(`articles.topics.${article.topic}`)}
+            {t('articles.minutesAndTopic', {
+              minutes,
+              topic: t(`articles.topics.${article.topic}`),
+            })}
           </AppText>
           {isRead && (
             <Tag label={t('articles.read')} icon="check" tone="green" />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '@/components/SectionTitle';
 import type { ArticleMatch } from '@/content/articles/searchArticles';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { selectIsRead } from '../selectors';
 
@@ -22,13 +23,14 @@ export function ListCaption({
     state =>
       matches.filter(({ article }) => selectIsRead(state, article.id)).length
   );
+  const total = matches.length;
+  const resultText = isSearching
+    ? t('articles.resultCount', { count: total })
+    : null;
+  useAnnouncement(resultText);
   return (
     <SectionTitle
-      title={
-        isSearching
-          ? t('articles.resultCount', { count: matches.length })
-          : t('articles.progress', { readCount, total: matches.length })
-      }
+      title={resultText ?? t('articles.progress', { readCount, total })}
     />
   );
 }
