@@ -27,7 +27,7 @@ export function startStoreLifecycle(
     syncTimer = setTimeout(syncNotifications, SYNC_DEBOUNCE_MS);
   }
 
-  function refreshStore(): void {
+  function refreshStore(): Promise<void> {
     const now = clock.getNow();
     const midnight = toDate(addLocalDays(toLocalDate(now), 1));
     clearTimeout(midnightTimer);
@@ -35,8 +35,13 @@ export function startStoreLifecycle(
       refreshStore,
       midnight.getTime() - now.getTime()
     );
-    void refreshTables();
     scheduleSync();
+    return refreshTables();
+  }
+
+  async function deleteLeftoverFiles(): Promise<void> {
+    await store.getState().deleteCachedExports();
+    await store.getState().deleteOrphanedVoiceFiles();
   }
 
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
@@ -48,12 +53,12 @@ export function startStoreLifecycle(
     }
   });
   const unsubscribeFromLifecycle = appLifecycle.subscribe(visibility => {
-    if (visibility === 'foreground') return refreshStore();
+    if (visibility === 'foreground') return void refreshStore();
     // Timers are suspended in the background.
     void flushWrites();
     void syncNotifications();
   });
-  refreshStore();
+  void refreshStore().then(deleteLeftoverFiles);
 
   return () => {
     unsubscribeFromStore();

@@ -185,6 +185,17 @@ describe('storage failures', () => {
   });
 });
 
+it('deletes cached exports and orphaned voice files at launch', async () => {
+  const services = createFakeServices();
+  services.fileSharer.cachedFileNames = ['sonaneko-2027-01-09.json'];
+  await services.voiceFileStore.writeBase64('AAAA');
+
+  await renderApp({ profile }, services);
+
+  expect(services.fileSharer.cachedFileNames).toEqual([]);
+  expect(await services.voiceFileStore.listFileNames()).toEqual([]);
+});
+
 it.each([
   ['review:2027-01-10', 'Bag check'],
   ['expiry:2027-01-10', 'Expiry dates'],
