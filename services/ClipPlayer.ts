@@ -8,7 +8,9 @@ export type PlaybackResult =
   | 'cancelled'
   /** The alarm is playing. */
   | 'blocked'
-  /** The file is missing or cannot be decoded, or the output is unavailable. */
+  /** The VoiceFileStore has no such file. */
+  | 'missing'
+  /** The file cannot be decoded, or the output is unavailable. */
   | 'failed';
 
 export interface ClipPlayer {

@@ -6,7 +6,7 @@ const SLOT_PICTURES = [
   { icon: 'rabbit', tone: 'accent' },
   { icon: 'penguin', tone: 'primary' },
   { icon: 'owl', tone: 'rose' },
-  { icon: 'turtle', tone: 'green' },
+  { icon: 'tortoise', tone: 'green' },
   { icon: 'elephant', tone: 'violet' },
 ] as const satisfies { icon: IconName; tone: ToneName }[];
 

@@ -4,7 +4,7 @@ export const comfortEn = {
     hint: 'Stroke Yoru to listen',
     hintAgain: 'Stroke Yoru to hear more',
     stop: 'Stop',
-    silent: 'No sound just now. Follow the words.',
+    silent: 'No sound just now.',
     purr: 'Purr…',
     modeGroup: 'What Yoru does',
     modes: {
@@ -34,7 +34,7 @@ export const comfortEn = {
       rabbit: 'rabbit',
       penguin: 'penguin',
       owl: 'owl',
-      turtle: 'turtle',
+      tortoise: 'tortoise',
       elephant: 'elephant',
     },
     record: 'Record',
@@ -46,8 +46,9 @@ export const comfortEn = {
     deleteLabel: 'Delete {{label}}',
     duration: '{{seconds}} s',
     slotCount: '{{used}} of {{max}} voices. They stay on this phone.',
+    missing: 'The recording of this voice is missing from the phone.',
     unplayable:
-      "This voice can't be played: its recording is missing or damaged.",
+      "This voice didn't play. Press again, and if it still won't, record it again.",
     blocked: 'The alarm is on. Stop it first, then try again.',
     full: {
       title: 'All {{max}} places are full',
@@ -71,8 +72,8 @@ export const comfortEn = {
   },
   recording: {
     title: 'Record a voice',
-    promptTitle: 'Say their name, then something like',
-    prompt: '“It’s all right. I love you, and I’m thinking of you.”',
+    promptTitle: 'Say the child’s name, then something like',
+    prompt: '“It’s all right. I love you.\nI’m always thinking of you.”',
     start: 'Start recording',
     ready: 'Up to {{seconds}} seconds',
     readyHint: 'Speak slowly, close to the phone.',

@@ -7,7 +7,7 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
     hint: 'ヨルをなでると、はじまります',
     hintAgain: 'なでると、つづきが聞けます',
     stop: 'とめる',
-    silent: 'いまは音を出せません。文字をご覧ください。',
+    silent: 'いまは音を出せません',
     purr: 'ゴロゴロ…',
     modeGroup: 'ヨルにしてもらうこと',
     modes: {
@@ -33,12 +33,12 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
     play: '{{label}}の声を聞く',
     playSlot: '{{label}}、{{picture}}',
     hint: 'なんかいでも おしてね',
-    playing: 'おはなし ちゅう…',
+    playing: 'こえが ながれているよ',
     pictures: {
       rabbit: 'うさぎ',
       penguin: 'ペンギン',
       owl: 'ふくろう',
-      turtle: 'かめ',
+      tortoise: 'かめ',
       elephant: 'ぞう',
     },
     record: '録音する',
@@ -49,11 +49,13 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
     renameLabel: '{{label}}の名前を変更',
     deleteLabel: '{{label}}の声を削除',
     duration: '{{seconds}}秒',
-    slotCount: '{{max}}件中{{used}}件。声はこのスマホにだけ保存されます。',
-    unplayable: '録音が見つからないか壊れているため、再生できません。',
+    slotCount: '{{max}}件中{{used}}件（このスマホにだけ保存）',
+    missing: 'この声の録音が見つかりません。',
+    unplayable:
+      '再生できませんでした。もう一度押しても聞けないときは、録り直してください。',
     blocked: 'ブザーが鳴っています。止めてから、もう一度お試しください。',
     full: {
-      title: '保存できる声は{{max}}つまでです',
+      title: '声は{{max}}つまでです',
       message:
         '新しい声を入れるには、「編集」からどれかを削除するか、録り直してください。',
       action: '声を編集する',
@@ -75,10 +77,10 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
   recording: {
     title: '声を録音',
     promptTitle: '名前を呼んでから、たとえば',
-    prompt: '「だいじょうぶだよ。大好きだよ。いつも思っているからね」',
+    prompt: '「大丈夫だよ。大好きだよ。\nいつも思っているからね」',
     start: '録音をはじめる',
     ready: '{{seconds}}秒まで録音できます',
-    readyHint: 'スマホの近くで、ゆっくり話してください。',
+    readyHint: '近くで、ゆっくり話してください。',
     keepsPrevious: '新しい録音を保存するまで、「{{label}}」の声は残ります。',
     active: '録音中…',
     activeHint: '時間になると自動で止まります。',
@@ -103,7 +105,7 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
         '録音にはマイクの許可が必要です。設定で許可してから、戻ってきてください。声はこのスマホにだけ保存されます。',
     },
     discard: {
-      title: 'この録音を破棄しますか？',
+      title: '録音を破棄しますか？',
       message: 'まだ保存されていません。',
     },
   },

@@ -51,7 +51,8 @@ export class FakeClipPlayer implements ClipPlayer {
     if (this.isAlarmPlaying()) return 'blocked';
     const isMissing =
       'fileName' in source && !(source.fileName in this.fileStore.getFiles());
-    if (this.isFailing || isMissing) return 'failed';
+    if (isMissing) return 'missing';
+    if (this.isFailing) return 'failed';
     this.calls.push(source);
     return new Promise(resolve => {
       const stopOutput = this.startOutput(source, result =>

@@ -66,7 +66,8 @@ export function createDeviceClipPlayer(
       const audioSource =
         'assetId' in source
           ? source.assetId
-          : { uri: await getVoiceFileUri(source.fileName) };
+          : await getVoiceFileUri(source.fileName);
+      if (audioSource === null) return settlePlayback('missing');
       await lease.ready;
       if (isSettled) return;
       player = createPlayer(audioSource);

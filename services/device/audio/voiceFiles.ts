@@ -41,12 +41,12 @@ function toPath(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ''));
 }
 
-/** Rejects when the file does not exist. */
-export async function getVoiceFileUri(fileName: string): Promise<string> {
+/** Resolves to null when the file does not exist. */
+export async function getVoiceFileUri(
+  fileName: string
+): Promise<string | null> {
   const path = getFilePath(fileName);
-  if (!(await fs.exists(path)))
-    throw new Error(`Voice file "${fileName}" does not exist`);
-  return `file://${encodeURI(path)}`;
+  return (await fs.exists(path)) ? `file://${encodeURI(path)}` : null;
 }
 
 /**

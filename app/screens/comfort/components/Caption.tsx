@@ -41,7 +41,7 @@ export function Caption({ text, hint, children }: CaptionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { justifyContent: 'flex-end' },
+  text: { justifyContent: 'center' },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

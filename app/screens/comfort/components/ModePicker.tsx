@@ -11,7 +11,7 @@ import type { IconName } from '@/constants/icons';
 import { COMFORT_MODES } from '@/content/comfort/ComfortClip';
 import type { ComfortMode } from '@/content/comfort/ComfortClip';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 const ICONS: Record<ComfortMode, IconName> = {
   count: 'numeric',
@@ -31,6 +31,7 @@ export function ModePicker({
 }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   return (
     <View
@@ -49,6 +50,7 @@ export function ModePicker({
             onPress={() => onSelect(mode)}
             style={[
               styles.tile,
+              !isCompact && styles.equalTile,
               isStacked && styles.stackedTile,
               isSelected && styles.selectedTile,
             ]}
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     gap: 2,
     backgroundColor: NIGHT_COLORS.tile,
   },
+  equalTile: { flexBasis: 0 },
   stackedTile: { flexBasis: '45%' },
   selectedTile: { backgroundColor: MASCOT_COLORS.moon },
 });

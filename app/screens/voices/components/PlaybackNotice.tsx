@@ -10,7 +10,7 @@ interface PlaybackNoticeProps extends PropsWithChildren {
   status: PlaybackStatus;
 }
 
-/** Explains a `status` other than idle or playing. `children` show on 'failed'. */
+/** Explains a `status` other than idle or playing. `children` are the remedy for a bad file. */
 export function PlaybackNotice({
   status,
   children,
@@ -18,6 +18,7 @@ export function PlaybackNotice({
   const { t } = useTranslation();
   const messages: Partial<Record<PlaybackStatus, string>> = {
     blocked: t('voices.blocked'),
+    missing: t('voices.missing'),
     failed: t('voices.unplayable'),
   };
   const message = messages[status];
@@ -25,7 +26,7 @@ export function PlaybackNotice({
   if (!message) return null;
   return (
     <Notice text={message} icon="volume-off" tone="error">
-      {status === 'failed' && children}
+      {status !== 'blocked' && children}
     </Notice>
   );
 }

@@ -16,6 +16,7 @@ import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { getSlotPicture } from '../slotPictures';
 
 const CELL_PADDING = 4;
+const CELL_HEIGHT = 130;
 
 interface SlotGridProps {
   voices: readonly VoiceClip[];
@@ -51,10 +52,11 @@ function VoiceTile({
       onPress={onPress}
       style={[
         styles.tile,
+        isCompact && styles.compactTile,
         { borderColor: isSelected ? colors.accent : colors.surface },
       ]}
     >
-      <IconBadge {...picture} size={isCompact ? 52 : 68} />
+      <IconBadge {...picture} size={isCompact ? 44 : 68} />
       <AppText
         variant={isCompact ? 'captionBold' : 'label'}
         numberOfLines={2}
@@ -90,6 +92,7 @@ export function SlotGrid({
   onRecord,
 }: SlotGridProps): ReactElement {
   const width = useIsStacked() ? '50%' : '33.33%';
+  const minHeight = useIsCompact() ? undefined : CELL_HEIGHT;
   const isFull = findEmptySlot(voices) === undefined;
   const slots = isFull ? [...VOICE_SLOTS, undefined] : VOICE_SLOTS;
   return (
@@ -97,7 +100,7 @@ export function SlotGrid({
       {slots.map((slot, index) => {
         const voice = voices.find(candidate => candidate.slot === slot);
         return (
-          <View key={index} style={[styles.cell, { width }]}>
+          <View key={index} style={[styles.cell, { width, minHeight }]}>
             {voice ? (
               <VoiceTile
                 voice={voice}
@@ -119,15 +122,17 @@ const styles = StyleSheet.create({
   cell: { padding: CELL_PADDING },
   tile: {
     flexGrow: 1,
-    minHeight: 100,
+    minHeight: 80,
     borderRadius: CARD_RADIUS,
     borderWidth: 3,
-    paddingHorizontal: 2,
+    paddingHorizontal: 0,
     paddingVertical: 10,
     alignItems: 'center',
     gap: 6,
   },
+  compactTile: { paddingVertical: 4, gap: 2 },
   emptyTile: {
+    paddingVertical: 8,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     justifyContent: 'center',

@@ -17,7 +17,10 @@ export function VoiceLabelField({
   const { t } = useTranslation();
   return (
     <View style={styles.field}>
+      {/* A rejection remounts and focuses the input, which scrolls it into view. */}
       <TextField
+        key={label.rejectionCount}
+        autoFocus={label.rejectionCount > 0}
         label={t('voices.name.label')}
         error={label.error}
         autoCapitalize="words"

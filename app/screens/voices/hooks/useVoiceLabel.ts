@@ -7,26 +7,29 @@ import { validateText } from '@/domain/text';
 export interface VoiceLabel {
   text: string;
   error: string | null;
+  /** The number of validateLabel calls that returned false. */
+  rejectionCount: number;
   setText: (text: string) => void;
-  /** Returns whether `text` is valid; from then on an empty text is an error. */
+  /** Returns whether `text` is valid. An empty text shows its error only after this. */
   validateLabel: () => boolean;
 }
 
 export function useVoiceLabel(initialText: string): VoiceLabel {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [rejectionCount, setRejectionCount] = useState(0);
   const textError = validateText(text, LIMITS.voiceLabelLength);
   const messages = {
-    empty: isSubmitted ? t('voices.name.empty') : null,
+    empty: rejectionCount > 0 ? t('voices.name.empty') : null,
     tooLong: t('common.tooLong', { max: LIMITS.voiceLabelLength }),
   };
   return {
     text,
     error: textError && messages[textError],
+    rejectionCount,
     setText,
     validateLabel: () => {
-      setIsSubmitted(true);
+      if (textError) setRejectionCount(rejectionCount + 1);
       return textError === null;
     },
   };

@@ -3,7 +3,8 @@ import { useCallback, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
-export type PlaybackStatus = 'idle' | 'playing' | 'blocked' | 'failed';
+export type PlaybackStatus =
+  'idle' | 'playing' | 'blocked' | 'missing' | 'failed';
 
 interface VoicePlayback {
   /** The status of the latest playFile call. */
