@@ -29,7 +29,7 @@ const pressHelp: Step = ({ clickTestId }) => clickTestId('sms-help-button');
 const confirmDialog: Step = ({ clickTestId }) =>
   clickTestId('dialog-confirm-button');
 const waitForTimeout: Step = ({ t, page }) =>
-  page.getByText(t('statusMessage.opened.title')).waitFor({ timeout: 15_000 });
+  page.getByText(t('statusMessage.opened.help')).waitFor({ timeout: 15_000 });
 const startLight: Step = ({ t, click }) => click(t('emergency.light.caption'));
 const selectSteady: Step = ({ t, click }) => click(t('signals.useSteady'));
 const startAlarm: Step = ({ t, click }) => click(t('emergency.alarm.caption'));

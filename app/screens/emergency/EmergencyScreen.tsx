@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,6 +37,8 @@ export function EmergencyScreen(): ReactElement {
   // The composer, the share sheet and the phone app cover Stop, so each stops the signals.
   const signals = useSignals();
   const { tracker, flow } = useMessaging(signals.stopAll);
+  // The tiles paint first; the cards below them follow in a second render.
+  const areCardsShown = useDeferredValue(true, false);
 
   function startCall(phone: string): void {
     signals.stopAll();
@@ -67,8 +70,10 @@ export function EmergencyScreen(): ReactElement {
       footer={signals.isAlarmOn && <AlarmControls signals={signals} />}
     >
       <ScrollContent>
-        <View>
-          <TiltedBand color="emergencyHeader" />
+        <View style={styles.statusTiles}>
+          <View style={styles.band}>
+            <TiltedBand color="emergencyHeader" />
+          </View>
           <TileRow>
             <StatusTile kind="safe" onPress={flow.start} />
             <StatusTile kind="help" onPress={flow.start} />
@@ -109,8 +114,8 @@ export function EmergencyScreen(): ReactElement {
             />
           ))}
         </TileRow>
-        <LocationCard tracker={tracker} />
-        <EmergencyLinks />
+        {areCardsShown && <LocationCard tracker={tracker} />}
+        {areCardsShown && <EmergencyLinks />}
       </ScrollContent>
       {dialog}
     </Screen>
@@ -118,5 +123,7 @@ export function EmergencyScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  statusTiles: { paddingTop: 6 },
+  band: { position: 'absolute', top: 36 },
   contactsButton: { marginRight: -10 },
 });

@@ -15,7 +15,7 @@ export const contactsEn = {
         "Add the people you'd text first. One tap will write to them all, with where you are.",
     },
     unreadable: {
-      title: "I can't open your contacts just now",
+      title: "I can't open your contacts",
       message: 'Nothing has been erased. Try again, or restart the phone.',
     },
     usage:

@@ -61,6 +61,7 @@ export const emergencyEn = {
       title: "Your contacts couldn't be read",
       description: 'You can still choose someone in your messaging app.',
     },
+    retryRead: 'Read my contacts again',
     chooseRecipient: 'Choose in my messaging app',
     locating: {
       title: 'Finding where you are',
@@ -71,8 +72,10 @@ export const emergencyEn = {
       skip: 'Send now without location',
     },
     opened: {
-      title: 'Press Send in your messaging app',
-      description: "Sonaneko can't tell whether a message has arrived.",
+      safe: '“I’m safe” text opened',
+      help: '“I need help” text opened',
+      description:
+        "Press Send in your messaging app. Sonaneko can't tell whether it arrives.",
     },
     unavailable: {
       title: "This device can't send texts",
@@ -140,7 +143,7 @@ export const emergencyEn = {
     location: {
       title: 'Location',
       ready: 'Your messages say where you are',
-      missing: 'So that your messages can say where you are',
+      missing: 'Lets your messages say where you are',
       disabled: 'Location is switched off on this phone',
     },
     camera: {

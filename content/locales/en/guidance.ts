@@ -31,7 +31,7 @@ export const guidanceEn = {
     title: 'After the shaking',
     progress: '{{doneCount}} of {{totalCount}} done',
     tsunami: {
-      title: 'By the sea or a river? Go high now.',
+      title: 'By the sea or a river? Get to high ground now.',
       description:
         "A tsunami can come before any warning. Don't go back for your bag.",
     },

@@ -18,7 +18,7 @@ export const contactsJa: JapaneseTranslation<typeof contactsEn> = {
         'まっさきに連絡したい人を教えてね。ワンタップで、みんなに現在地つきのSMSを用意するよ。',
     },
     unreadable: {
-      title: '連絡先を開けませんでした',
+      title: '連絡先を開けません',
       message:
         'データは消えていません。もう一度試すか、スマホを再起動してください。',
     },

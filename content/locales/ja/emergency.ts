@@ -30,7 +30,7 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
       comfort: { title: 'ヨルとひとやすみ', description: '深呼吸と家族の声' },
       setup: {
         title: '緊急時の準備をチェック',
-        description: 'だれにも連絡せずに試せます',
+        description: '連絡せずに試せます',
       },
     },
     dialByHand: {
@@ -49,31 +49,34 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
   statusMessage: {
     loading: '連絡先を開いています…',
     noContacts: {
-      title: '連絡先がまだありません',
+      title: '連絡先が未登録です',
       description: '番号を登録するか、メッセージアプリで宛先を選んでください。',
     },
     unreadable: {
       title: '連絡先を読みこめません',
       description: 'メッセージアプリで宛先を選べば送れます。',
     },
+    retryRead: '連絡先を読みなおす',
     chooseRecipient: '宛先を選んで送る',
     locating: {
       title: '現在地を確認中',
-      safe: '0になるまでに「無事です」のSMSを開きます。',
-      help: '0になるまでに「助けて」のSMSを開きます。',
+      safe: '10秒以内に「無事です」のSMSを開きます。',
+      help: '10秒以内に「助けて」のSMSを開きます。',
       remaining_other: 'あと{{count}}秒',
       skip: '現在地なしですぐ送る',
     },
     opened: {
-      title: 'メッセージアプリで送信を押してください',
-      description: '届いたかどうかは、このアプリではわかりません。',
+      safe: '「無事です」のSMSを開きました',
+      help: '「助けて」のSMSを開きました',
+      description:
+        'メッセージアプリで送信を押してください。届いたかどうかは、このアプリではわかりません。',
     },
     unavailable: {
       title: 'この端末ではSMSを送れません',
       description: 'ほかのアプリで送るか、電話をかけてください。',
     },
     failed: {
-      title: 'SMSを送れませんでした',
+      title: 'SMSを送れません',
       description: 'もう一度試すか、ほかのアプリで送ってください。',
     },
     locationProblems: {
@@ -108,35 +111,35 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     steady: 'ライト点灯中',
     useSteady: 'つけたまま',
     useFlashing: '点滅させる',
-    stopLight: 'ライトを止める',
+    stopLight: 'ライト停止',
     startAlarm: 'ブザー',
-    stopAlarm: 'ブザーを止める',
+    stopAlarm: 'ブザー停止',
     lightHint: 'この画面を開いたまま、画面の明るさを上げてください。',
     screenOnly: '画面だけが光ります。背面のライトにはカメラの許可が必要です。',
-    alarmHint: 'ブザーが鳴っています。イヤホンは外してください。',
+    alarmHint: 'ブザー作動中。イヤホンは外してください。',
     raiseVolume: '本体のボタンで音量を上げ、イヤホンは外してください。',
     alarmFailed:
       'ブザーを鳴らせませんでした。もう一度試すか、硬いものをたたいて知らせてください。',
   },
   emergencySetup: {
     title: '緊急時の準備',
-    progress: '{{totalCount}}つのうち{{readyCount}}つ完了',
+    progress: '{{totalCount}}項目中 {{readyCount}}項目完了',
     ready: '準備OK',
     pending: '落ちついている今のうちに準備しよう。だれにも連絡はいかないよ。',
     complete: '準備はばっちり。これで安心だね！',
     contacts: {
       ready_other: '{{count}}人にSMSを送れます',
-      missing: '無事を知らせたい人を登録します',
+      missing: '無事を知らせたい人を登録',
     },
     location: {
       title: '位置情報',
       ready: 'SMSに現在地が入ります',
-      missing: 'SMSで現在地を伝えるために使います',
+      missing: 'SMSで現在地を伝えます',
       disabled: 'スマホの位置情報がオフになっています',
     },
     camera: {
       title: 'カメラ（ライト用）',
-      ready: '画面と背面のライトが光ります',
+      ready: '背面のライトも光ります',
       missing: 'ライトをつけるためだけに使い、撮影はしません',
       allow: 'カメラを許可',
     },
@@ -150,7 +153,7 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
       description: 'マナーモードでも大音量で鳴ります',
     },
     alarmWarning: {
-      title: 'とても大きな音が鳴ります',
+      title: '大きな音が鳴ります',
       confirm: '鳴らす',
       message:
         'マナーモードでも最大の音量で鳴ります。イヤホンを外し、耳や赤ちゃん、ペットからスマホを離してください。',

@@ -22,7 +22,8 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
     familyNumbers: '家族の電話番号',
     practice: {
       title: '体験できる日',
-      description: '171を使えるのは、ふつう災害のときと次の日だけです。',
+      description:
+        '171を使えるのは、原則として災害のときと、以下の日だけです。',
       today: 'きょうは体験できます',
       monthly: '毎月1日と15日',
       january: '1月1日〜3日、1月15日〜21日',
@@ -32,7 +33,7 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
   },
   afterShaking: {
     title: '揺れがおさまったら',
-    progress: '{{totalCount}}のうち{{doneCount}}完了',
+    progress: '{{totalCount}}項目中 {{doneCount}}項目完了',
     tsunami: {
       title: '海や川の近くなら、すぐ高台へ',
       description:

@@ -34,10 +34,14 @@ export function ContactDialog({
   const showSnackbar = useShowSnackbar();
   const contacts = useAppStore(state => state.tables.contacts);
   const saveContact = useAppStore(state => state.saveContact);
-  const [name, setName] = useState(contact?.name ?? '');
-  const [phone, setPhone] = useState(formatPhoneNumber(contact?.phone ?? ''));
+  const initialName = contact?.name ?? '';
+  const initialPhone = formatPhoneNumber(contact?.phone ?? '');
+  const [name, setName] = useState(initialName);
+  const [phone, setPhone] = useState(initialPhone);
+  const [isDiscardPending, setIsDiscardPending] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const draft = { id: contact?.id, name, phone };
+  const isDirty = name !== initialName || phone !== initialPhone;
   const isFirstContact = contacts.length === 0;
 
   function getNameError(): string | null {
@@ -71,13 +75,26 @@ export function ContactDialog({
     if (isFirstContact) void locationProvider.requestPermission();
   }
 
+  // Both branches return a ConfirmDialog, so that one native Modal stays mounted.
+  if (isDiscardPending) {
+    return (
+      <ConfirmDialog
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={onDismiss}
+        onDismiss={() => setIsDiscardPending(false)}
+      />
+    );
+  }
   return (
     <ConfirmDialog
       title={t(contact ? 'contacts.editTitle' : 'contacts.add')}
       confirmLabel={t('common.save')}
       hasInput
       onConfirm={submitForm}
-      onDismiss={onDismiss}
+      onDismiss={isDirty ? () => setIsDiscardPending(true) : onDismiss}
     >
       <TextField
         label={t('contacts.name')}

@@ -4,6 +4,7 @@ import type { LocationProblem } from './resolveLocation';
 
 export interface ComposedMessage {
   stage: 'composed';
+  kind: StatusKind;
   outcome: 'opened' | 'unavailable' | 'failed';
   body: string;
   recipients: string[];

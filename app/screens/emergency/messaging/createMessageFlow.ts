@@ -81,6 +81,7 @@ export function createMessageFlow({
     const { contacts, profile, settings } = appStore.getState().tables;
     void openComposer({
       stage: 'composed',
+      kind,
       outcome: 'opened',
       body: formatStatusMessage(
         {

@@ -21,7 +21,7 @@ interface ComposedCardProps {
 
 export function ComposedCard({
   flow,
-  message: { outcome, body, locationProblem, openedPhones },
+  message: { kind, outcome, body, locationProblem, openedPhones },
   onShare,
 }: ComposedCardProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,11 @@ export function ComposedCard({
           tone={isOpened ? 'primary' : 'error'}
         />
       }
-      title={t(`statusMessage.${outcome}.title`)}
+      title={t(
+        isOpened
+          ? `statusMessage.opened.${kind}`
+          : `statusMessage.${outcome}.title`
+      )}
       description={t(`statusMessage.${outcome}.description`)}
       onClose={flow.dismiss}
     >

@@ -45,7 +45,7 @@ export function NoRecipientsCard({
         />
       ) : (
         <LargeButton
-          label={t('common.retry')}
+          label={t('statusMessage.retryRead')}
           icon="refresh"
           onPress={retryRead}
         />

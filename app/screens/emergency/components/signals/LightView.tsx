@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,12 +14,11 @@ import { CARD_GAP } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { useIsCompact } from '@/hooks/useLayoutMode';
 
 import { usePermission } from '../../hooks/usePermission';
 import type { Signals } from '../../hooks/useSignals';
-import { LargeButton } from '../LargeButton';
-import { AlarmControls } from './AlarmControls';
+import { AlarmHint } from './AlarmHint';
+import { LightControls } from './LightControls';
 import { LightSurface } from './LightSurface';
 
 interface LightViewProps {
@@ -35,7 +34,6 @@ export function LightView({
   const { t } = useTranslation();
   const { systemSettings, torch } = useServices();
   const { status, requestPermission } = usePermission(torch);
-  const isCompact = useIsCompact();
   const [isFlashing, setIsFlashing] = useState(true);
   const title = t(isFlashing ? 'signals.flashing' : 'signals.steady');
   const isScreenOnly = status !== null && status !== 'granted';
@@ -45,41 +43,17 @@ export function LightView({
     if (status === 'undetermined') requestPermission();
   }, [requestPermission, status]);
 
-  const footer = (
-    <>
-      <View style={styles.options}>
-        <LargeButton
-          label={t(isFlashing ? 'signals.useSteady' : 'signals.useFlashing')}
-          icon={isFlashing ? 'lightbulb-on' : 'flash'}
-          variant="tonal"
-          isSmall={isCompact}
-          onPress={() => setIsFlashing(!isFlashing)}
-          style={styles.option}
-        />
-        {canStartAlarm && !signals.isAlarmOn && (
-          <LargeButton
-            label={t('signals.startAlarm')}
-            icon="bullhorn"
-            variant="tonal"
-            isSmall={isCompact}
-            onPress={signals.startAlarm}
-            style={styles.option}
-          />
-        )}
-      </View>
-      {signals.isAlarmOn && <AlarmControls signals={signals} />}
-      <LargeButton
-        label={t('signals.stopLight')}
-        icon="stop-circle"
-        variant="emergency"
-        onPress={signals.stopLight}
-      />
-    </>
-  );
   return (
     <Screen
       header={<StatusBarInset backgroundColor={LIGHT_SIGNAL_COLORS.off} />}
-      footer={footer}
+      footer={
+        <LightControls
+          signals={signals}
+          canStartAlarm={canStartAlarm}
+          isFlashing={isFlashing}
+          onToggleMode={() => setIsFlashing(!isFlashing)}
+        />
+      }
     >
       <LightSurface
         isFlashing={isFlashing}
@@ -93,6 +67,9 @@ export function LightView({
           <AppText variant="caption" color="onSurfaceVariant" isCentered>
             {t('signals.lightHint')}
           </AppText>
+          {signals.isAlarmOn && (
+            <AlarmHint isVolumeRaised={signals.isVolumeRaised} />
+          )}
           {isScreenOnly && (
             <AppText variant="captionBold" isCentered>
               {t('signals.screenOnly')}
@@ -104,6 +81,7 @@ export function LightView({
               variant="surface"
               isSmall
               onPress={() => systemSettings.open()}
+              style={styles.settingsButton}
             />
           )}
         </Card>
@@ -115,6 +93,5 @@ export function LightView({
 const styles = StyleSheet.create({
   content: { paddingTop: CARD_GAP },
   card: { gap: 4, paddingVertical: 12 },
-  options: { flexDirection: 'row', gap: 8, paddingTop: 4 },
-  option: { flex: 1 },
+  settingsButton: { marginTop: 4 },
 });

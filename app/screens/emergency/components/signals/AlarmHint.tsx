@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+export function AlarmHint({
+  isVolumeRaised,
+}: {
+  isVolumeRaised: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const hint = t(isVolumeRaised ? 'signals.alarmHint' : 'signals.raiseVolume');
+  useAnnouncement(hint);
+  return (
+    <AppText
+      role="status"
+      variant="captionBold"
+      color={isVolumeRaised ? 'onSurfaceVariant' : 'error'}
+      maxFontSizeMultiplier={1.4}
+      isCentered
+    >
+      {hint}
+    </AppText>
+  );
+}
