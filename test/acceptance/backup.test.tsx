@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { PACKAGE_NOTICES } from '@/content/credits/licenseNotices';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { createMemoryBackend } from '@/dev/fakes/FakeStorage';
+import { SAMPLE_DONATION_REPORTS } from '@/dev/scenarios/sampleDonationReports';
+import { version } from '@/package.json';
 import { OLD_TABLES, OLD_VOICE_FILES } from '@/test/backup/backupHelpers';
 import { readStoredTable } from '@/test/createTestStore';
 import exportFixture from '@/test/fixtures/export-v1.json';
@@ -122,7 +125,7 @@ describe('import', () => {
     await pickFile(services, JSON.stringify(file));
     await pressButton('Replace');
 
-    expect(screen.getByText('データを復元しました。')).toBeOnTheScreen();
+    expect(screen.getByText('復元しました。')).toBeOnTheScreen();
   });
 
   it('shows a failed write, and succeeds on a retry', async () => {
@@ -196,5 +199,55 @@ describe('profile deletion', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be deleted/);
     expect(values).toEqual(oldValues);
+  });
+});
+
+describe('donation report', () => {
+  it('shows no amount without a report', async () => {
+    const { services } = await openMore();
+    services.donationReportSource.getReports = () => [];
+
+    await pressButton(/^Donation report/);
+
+    expect(screen.getByText('No donation has been made yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/¥/)).toBeNull();
+  });
+
+  it('totals the reports and opens the latest receipt first', async () => {
+    const { services } = await openMore();
+    services.donationReportSource.getReports = () => SAMPLE_DONATION_REPORTS;
+
+    await pressButton(/^Donation report/);
+    expect(screen.getByText('¥65,700')).toBeOnTheScreen();
+    fireEvent.press(screen.getAllByRole('button', { name: /receipt/ })[0]);
+    await advanceTime();
+
+    expect(
+      screen.getByLabelText('Receipt for ¥7,800, October 2026')
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('About', () => {
+  beforeEach(async () => {
+    await openMore();
+    await pressButton(/^About Sonaneko/);
+  });
+
+  it('shows the version and the medical disclaimer', () => {
+    expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+    expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Sources/, '東京備蓄ナビ'],
+    [/^Typeface/, /PERMISSION & CONDITIONS/],
+    [/^Japanese voice/, /Creative Commons Attribution 4.0/],
+    [/^English voice/, /THE AUTHORS OF THIS WORK DISCLAIM/],
+    [/^Open-source libraries/, PACKAGE_NOTICES[0].name],
+  ])('opens %s', async (buttonName, expectedText) => {
+    await pressButton(buttonName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

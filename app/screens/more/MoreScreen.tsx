@@ -75,6 +75,22 @@ export function MoreScreen(): ReactElement {
           <ImportRow />
           <DeleteProfileRow />
         </ListCard>
+        <SectionTitle title={t('more.appSection')} />
+        <ListCard>
+          <LinkRow
+            icon="hand-heart"
+            iconTone="rose"
+            title={t('donations.title')}
+            description={t('donations.description')}
+            onPress={() => navigation.navigate('Donations')}
+          />
+          <LinkRow
+            icon="information"
+            title={t('about.title')}
+            description={t('about.description')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListCard>
       </ScrollContent>
     </Screen>
   );

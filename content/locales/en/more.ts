@@ -21,7 +21,7 @@ export const moreEn = {
     title: 'Export',
     description:
       'Your only backup. The file holds private data, so keep it somewhere safe.',
-    progress: 'Putting your data and voices into one file…',
+    progress: 'Putting everything into one file…',
     voicesOmitted:
       "The file has everything except these voices, which couldn't be read: {{labels}}. Record them again, then export once more.",
     errors: {
@@ -104,5 +104,109 @@ export const moreEn = {
     done: 'Your profile has been deleted.',
     failed:
       "Your profile couldn't be deleted, and nothing has changed. Check that the phone has free space, then try again.",
+  },
+  donations: {
+    title: 'Donation report',
+    description: 'Where part of each sale goes',
+    pledgeCaption: 'Our pledge',
+    pledge: 'Part of each sale helps women in disasters',
+    speech: 'It goes to a nonprofit that supports them. Thank you!',
+    emptyTitle: 'No donation has been made yet',
+    emptyMessage: 'The first report will appear here once it has.',
+    upcoming: 'What we will report',
+    facts: {
+      amount: {
+        title: 'The amount',
+        description: 'In yen, for each sales period, with the total so far',
+      },
+      receipt: {
+        title: 'The receipt',
+        description:
+          "A picture of the nonprofit's receipt that you can enlarge",
+      },
+      timing: {
+        title: 'After every donation',
+        description: 'Each report arrives with the next app update',
+      },
+    },
+    reports: 'By sales period',
+    total_one: 'given so far, in {{count}} donation',
+    total_other: 'given so far, in {{count}} donations',
+    amount: '¥{{amount}}',
+    period: '{{first}} – {{last}}',
+    viewReceipt: 'View receipt',
+    receipt: 'Receipt',
+    receiptLabel: 'Receipt for {{amount}}, {{period}}',
+    zoom: 'Zoom',
+    scale: '{{scale}}×',
+  },
+  about: {
+    title: 'About Sonaneko',
+    heading: 'About',
+    description: 'Privacy, sources and credits',
+    version: 'Version {{version}}',
+    speech:
+      "I'm Yoru. “Sonae” means being ready, and “neko” means cat. That's me!",
+    privacy: {
+      title: 'Your data stays on this phone',
+      storage:
+        'There is no account, no advertising and no analytics. Your answers, contacts, period records and voices are never sent to us.',
+      sharing:
+        'Something leaves the phone only when you send a text, share or export. Sonaneko makes no cloud backup, so export before you change phones.',
+    },
+    permissionSection: 'Why we ask for permissions',
+    permissions: {
+      notifications: {
+        title: 'Notifications',
+        reason:
+          "For today's item, expiry dates, supplies and bag checks. They never mention anything private.",
+      },
+      location: {
+        title: 'Location',
+        reason:
+          "To put where you are in your “I'm safe” and “Help” texts. It is never stored.",
+      },
+      camera: {
+        title: 'Camera',
+        reason: 'Only to switch the light on. No photo or video is taken.',
+      },
+      microphone: {
+        title: 'Microphone',
+        reason: 'Only while you record a family voice.',
+      },
+    },
+    contentSection: 'The advice in Sonaneko',
+    sources: {
+      title: 'Sources',
+      description: 'The public guidance behind the bag and the articles',
+      note: 'These publishers have not reviewed or endorsed Sonaneko. Guidance changes, so check their latest advice too.',
+    },
+    notMedical:
+      'Sonaneko gives general information for preparing, not medical advice. Ask a doctor, midwife or pharmacist about your health and medicines. In a disaster, follow official instructions.',
+    creditSection: 'Credits',
+    credits: {
+      font: {
+        title: 'Typeface',
+        description:
+          'Zen Maru Gothic, © 2021 The Zen Maru Gothic Project Authors, SIL Open Font License 1.1',
+      },
+      japaneseVoice: {
+        title: 'Japanese voice and humming',
+        description:
+          'Synthesised with HTS voice tohoku-f01, © 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University, CC BY 4.0 (creativecommons.org/licenses/by/4.0). Pitch, timing and timbre modified.',
+      },
+      englishVoice: {
+        title: 'English voice',
+        description:
+          'Synthesised with CMU ARCTIC SLT, © 2003 Carnegie Mellon University. Modified.',
+      },
+    },
+    libraries: {
+      title: 'Open-source libraries',
+      description: 'React Native, Expo and others, with their licences',
+    },
+    license: 'Licence',
+    noNotice:
+      'This library is published under the {{license}} licence, without a separate notice.',
   },
 };

@@ -39,7 +39,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     description: '書き出したファイルから復元',
     progress: 'ファイルを開いています…',
     restoreButton: '書き出したファイルから復元',
-    confirmTitle: 'この内容で復元しますか？',
+    confirmTitle: '復元しますか？',
     replaceWarning:
       'いまのデータは、すべてこのファイルの内容に置きかわります。元には戻せません。',
     replace: '置きかえる',
@@ -62,9 +62,9 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       periods: '{{count}}件',
       voices: '{{count}}件',
     },
-    done: 'データを復元しました。',
+    done: '復元しました。',
     checkSetup: '許可を確認',
-    unchanged: 'このスマホのデータは、そのままです。',
+    unchanged: 'いまのデータはそのままです。',
     writeFailed:
       '復元できませんでした。いまのデータはそのままです。スマホの空き容量を確認して、もう一度お試しください。',
     errors: {
@@ -97,7 +97,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
   },
   deleteProfile: {
     title: 'プロフィールを削除',
-    description: 'すべて消して、最初からはじめる',
+    description: 'すべて消して、はじめから',
     confirmTitle: 'すべて削除しますか？',
     message:
       '回答、バッグの中身、連絡先、生理の記録、家族の声、お知らせの予定を、このスマホから消去します。元には戻せません。',
@@ -107,5 +107,106 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     done: 'プロフィールを削除しました。',
     failed:
       '削除できませんでした。データはそのままです。スマホの空き容量を確認して、もう一度お試しください。',
+  },
+  donations: {
+    title: '寄付のご報告',
+    description: '売上の一部の使いみち',
+    pledgeCaption: 'わたしたちの約束',
+    pledge: '売上の一部を、\n被災した女性の支援に',
+    speech: '支援を続ける非営利団体に寄付するよ。',
+    emptyTitle: 'まだ寄付は行っていません',
+    emptyMessage: '最初の寄付をしたら、ここでご報告します。',
+    upcoming: 'これからご報告すること',
+    facts: {
+      amount: {
+        title: '寄付した金額',
+        description: '販売期間ごとの金額と、これまでの合計',
+      },
+      receipt: {
+        title: '領収書',
+        description: '寄付先の領収書の画像。拡大して確認できます',
+      },
+      timing: {
+        title: '寄付のたびに',
+        description: '次のアプリのアップデートで掲載します',
+      },
+    },
+    reports: '販売期間ごとの寄付',
+    total_other: 'これまでの合計（{{count}}回）',
+    amount: '{{amount}}円',
+    period: '{{first}}〜{{last}}',
+    viewReceipt: '領収書を見る',
+    receipt: '領収書',
+    receiptLabel: '{{period}}分、{{amount}}の領収書',
+    zoom: '表示の大きさ',
+    scale: '{{scale}}倍',
+  },
+  about: {
+    title: 'そなねこについて',
+    heading: 'アプリ情報',
+    description: 'プライバシー・出典など',
+    version: 'バージョン {{version}}',
+    speech: 'ヨルだよ。「そなえ」と「ねこ」で、そなねこ。よろしくね。',
+    privacy: {
+      title: 'データはスマホの中だけ',
+      storage:
+        'アカウント登録も、広告も、利用状況の解析もありません。回答、連絡先、生理の記録、家族の声が、開発元に送られることはありません。',
+      sharing:
+        'データが外に出るのは、ご自身でSMSの送信、シェア、書き出しをしたときだけです。クラウドには保存しないので、機種変更の前に書き出してください。',
+    },
+    permissionSection: '許可をお願いする理由',
+    permissions: {
+      notifications: {
+        title: '通知',
+        reason:
+          'きょうのひとつ、期限、補充、点検をお知らせします。プライベートな内容は表示しません。',
+      },
+      location: {
+        title: '位置情報',
+        reason:
+          '「無事です」「助けて」のSMSに現在地をのせます。保存はしません。',
+      },
+      camera: {
+        title: 'カメラ',
+        reason: 'ライトをつけるためだけに使います。撮影はしません。',
+      },
+      microphone: {
+        title: 'マイク',
+        reason: '家族の声を録音するときだけ使います。',
+      },
+    },
+    contentSection: '掲載している情報について',
+    sources: {
+      title: '出典',
+      description: '持ち物やよみもののもとになった公開資料',
+      note: '各発行元が、そなねこを監修・推奨しているわけではありません。内容は変わることがあるため、最新の情報もあわせて確認してください。',
+    },
+    notMedical:
+      'そなねこの内容は、備えのための一般的な情報で、医学的な助言ではありません。体調や薬のことは、医師・助産師・薬剤師に相談してください。災害時は、自治体などの指示に従ってください。',
+    creditSection: 'クレジット',
+    credits: {
+      font: {
+        title: '書体',
+        description:
+          'Zen Maru Gothic © 2021 The Zen Maru Gothic Project Authors（SIL Open Font License 1.1）',
+      },
+      japaneseVoice: {
+        title: '日本語の声とハミング',
+        description:
+          'HTS voice tohoku-f01 © 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University（CC BY 4.0、creativecommons.org/licenses/by/4.0）で合成し、高さ・タイミング・声質を変更しています。',
+      },
+      englishVoice: {
+        title: '英語の声',
+        description:
+          'CMU ARCTIC SLT © 2003 Carnegie Mellon University で合成し、加工しています。',
+      },
+    },
+    libraries: {
+      title: 'オープンソース',
+      description: 'React Native、Expoなどのライセンス',
+    },
+    license: 'ライセンス',
+    noNotice:
+      'このライブラリは{{license}}ライセンスで公開されています。個別の表示文は付属していません。',
   },
 };
