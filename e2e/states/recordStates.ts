@@ -60,7 +60,7 @@ export const RECORD_STATES: ScreenState[] = [
   },
   {
     name: 'records-date-picker',
-    scenario: 'usual,six-periods',
+    scenario: 'usual,missed-period',
     open: async driver => {
       await openForm(driver);
       await driver.click(driver.t('records.form.startDate'));

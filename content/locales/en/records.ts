@@ -1,6 +1,6 @@
 export const recordsEn = {
   records: {
-    subtitle: 'So your bag is never short of pads',
+    subtitle: 'So you never run out of pads',
     add: 'Add record',
     range: {
       sameMonth: '{{startDay}}–{{endDay}} {{month}}',

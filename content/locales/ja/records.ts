@@ -16,7 +16,7 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
       next: '次の目安',
       noDate: '未定',
       overdue: '目安の時期を過ぎたよ。最近の生理を記録してね。',
-      notMedical: '備えのための目安です。医学的な予測ではありません。',
+      notMedical: '備えのための目安です。\n医学的な予測ではありません。',
       addAnother: 'もう1件、記録してね',
       oneRecord:
         '開始日が2つあると、周期がわかるよ。前回の分でもだいじょうぶ。',
@@ -85,7 +85,7 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
   },
   periodBanner: {
     title: 'ナプキンは足りてる？',
-    description: 'そろそろ次の生理かも。バッグの中を見てみよう。',
+    description: '生理が近いかも。バッグを見てね。',
     enough: '足りてる',
     needMore: '買い足す',
     enoughMessage: 'よかった。次の生理の前に、また聞くね。',

@@ -33,7 +33,7 @@ async function selectDay(fieldName, day) {
   fireEvent.press(
     screen.getByTestId(`react-native-paper-dates-day-2027-0-${day}`)
   );
-  await pressButton('OK');
+  await advanceTime();
 }
 
 const getStoredPeriods = services => readStoredTable(services, 'periods');

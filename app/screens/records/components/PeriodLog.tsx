@@ -14,8 +14,8 @@ import { selectCycleSummary } from '../selectors';
 import { Overview } from './Overview';
 import { PeriodRow } from './PeriodRow';
 
-/** The cards above the log leave room for at most this many rows on a phone. */
-const INITIAL_ROW_COUNT = 6;
+/** The rows that fit below the cards on a typical phone; more follow in batches. */
+const INITIAL_ROW_COUNT = 4;
 /** In viewport heights. */
 const RENDER_WINDOW_SIZE = 9;
 const MIN_SCALE_DAYS = 32;

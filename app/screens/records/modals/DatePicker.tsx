@@ -1,10 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { Calendar } from 'react-native-paper-dates';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import type { IconName } from '@/constants/icons';
 import { PICKER_LOCALES } from '@/constants/pickerLocales';
 import type { AppTheme } from '@/constants/theme';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -16,8 +21,23 @@ import type { LocalDate } from '@/domain/dates';
 import { coversDate } from '@/domain/periodEntry';
 
 const SELECTABLE_YEAR_COUNT = 15;
+/** The month header, the weekday names and six weeks. */
+const CALENDAR_HEIGHT = 436;
 
-/** The picker's defaults are 12-point days and a month label below 4.5:1 contrast. */
+/** Paper's own icon is an unnamed image to a screen reader. */
+const PAPER_SETTINGS = {
+  icon: ({
+    name,
+    color = '',
+    size,
+  }: {
+    name: string;
+    color?: string;
+    size: number;
+  }) => <Icon name={name as IconName} color={color} size={size} />,
+};
+
+/** The calendar's defaults are 12-point days and a month label below 4.5:1 contrast. */
 function createPickerTheme(theme: AppTheme): AppTheme {
   const { colors, fonts } = theme;
   return {
@@ -26,8 +46,6 @@ function createPickerTheme(theme: AppTheme): AppTheme {
     fonts: {
       ...fonts,
       bodySmall: { ...fonts.bodySmall, ...TEXT_STYLES.body },
-      labelMedium: { ...fonts.labelMedium, ...TEXT_STYLES.label },
-      labelLarge: { ...fonts.labelLarge, ...TEXT_STYLES.subheading },
       titleSmall: { ...fonts.titleSmall, ...TEXT_STYLES.subheading },
     },
   };
@@ -35,26 +53,27 @@ function createPickerTheme(theme: AppTheme): AppTheme {
 
 interface DatePickerProps {
   label: string;
-  initialDate: LocalDate;
+  date: LocalDate;
   onSelect: (date: LocalDate) => void;
   onDismiss: () => void;
 }
 
-/** A calendar that marks the days already recorded. */
+/** A bottom sheet with a calendar that marks the days already recorded. */
 export function DatePicker({
   label,
-  initialDate,
+  date,
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const insets = useSafeAreaInsets();
   const theme = useAppTheme();
+  const { colors } = theme;
   const pickerTheme = useMemo(() => createPickerTheme(theme), [theme]);
   const entries = useAppStore(state => state.tables.periods);
   const currentYear = toDate(useAppStore(state => state.today)).getFullYear();
-  // DatePickerModal resets its selection whenever `date` changes identity.
-  const [date] = useState(() => toDate(initialDate));
+  const selectedYear = toDate(date).getFullYear();
 
   function renderMarker(day: {
     date: Date;
@@ -62,40 +81,89 @@ export function DatePicker({
   }): ReactElement | null {
     const localDate = toLocalDate(day.date);
     if (!entries.some(entry => coversDate(entry, localDate))) return null;
-    const { onPrimary, onPeriodContainer } = theme.colors;
-    const backgroundColor = day.selected ? onPrimary : onPeriodContainer;
+    const backgroundColor = day.selected
+      ? colors.onPrimary
+      : colors.onPeriodContainer;
     return <View style={[styles.marker, { backgroundColor }]} />;
   }
 
   return (
-    <ThemeProvider theme={pickerTheme}>
-      <DatePickerModal
-        visible
-        mode="single"
-        animationType="none"
-        locale={PICKER_LOCALES[language]}
-        label={label}
-        saveLabel={t('common.ok')}
-        allowEditing={false}
-        inputEnabled={false}
-        startWeekOnMonday={language === 'en'}
-        startYear={Math.min(
-          date.getFullYear(),
-          currentYear - SELECTABLE_YEAR_COUNT
-        )}
-        endYear={Math.max(date.getFullYear(), currentYear)}
-        date={date}
-        dayContent={renderMarker}
-        onDismiss={onDismiss}
-        onConfirm={selection => {
-          if (selection.date) onSelect(toLocalDate(selection.date));
-          onDismiss();
-        }}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
-    </ThemeProvider>
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {label}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        </View>
+        <View style={styles.calendar}>
+          <PaperProvider theme={pickerTheme} settings={PAPER_SETTINGS}>
+            <Calendar
+              mode="single"
+              locale={PICKER_LOCALES[language]}
+              startWeekOnMonday={language === 'en'}
+              startYear={Math.min(
+                selectedYear,
+                currentYear - SELECTABLE_YEAR_COUNT
+              )}
+              endYear={Math.max(selectedYear, currentYear)}
+              date={toDate(date)}
+              dayContent={renderMarker}
+              onChange={selection => {
+                if (selection.date) onSelect(toLocalDate(selection.date));
+                onDismiss();
+              }}
+            />
+          </PaperProvider>
+        </View>
+      </View>
+    </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    marginTop: 'auto',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 12,
+    paddingLeft: 22,
+    paddingRight: 8,
+  },
+  title: { flex: 1 },
+  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: 6 },
   marker: { width: 6, height: 6, borderRadius: 3, marginBottom: 2 },
 });

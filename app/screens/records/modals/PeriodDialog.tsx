@@ -99,7 +99,7 @@ export function PeriodDialog({
       {pickerField && (
         <DatePicker
           label={t(`records.form.${pickerField}`)}
-          initialDate={draft[pickerField] ?? draft.startDate}
+          date={draft[pickerField] ?? draft.startDate}
           onSelect={date => setDraft({ ...draft, [pickerField]: date })}
           onDismiss={() => setPickerField(null)}
         />
