@@ -76,8 +76,8 @@ describe('articles', () => {
 
     it('is complete in both languages', () => {
       expectLanguage({ en: summary.en.title, ja: summary.ja.title });
-      expectLanguage({ en: en.introduction, ja: ja.introduction });
-      expect(en.sections.length).toBeGreaterThan(1);
+      expectLanguage({ en: en.sections[0], ja: ja.sections[0] });
+      expect(en.sections.length).toBeGreaterThan(2);
       expect(ja.sections).toHaveLength(en.sections.length);
     });
 

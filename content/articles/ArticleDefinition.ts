@@ -22,9 +22,7 @@ export interface ArticleSummary {
 
 /** Generated from one Markdown file, for the reader and for search. */
 export interface ArticleBody {
-  /** The HTML before the first heading. */
-  introduction: string;
-  /** The HTML of each heading with its content. */
+  /** The HTML of the introduction, then of each heading with its content. */
   sections: string[];
   sourceIds: string[];
 }

@@ -29,8 +29,8 @@ export function searchArticles(
       titleMatches.push({ article });
       continue;
     }
-    const { introduction, sections } = getArticleBody(article.id, language);
-    const bodyText = getPlainText(introduction + sections.join(''));
+    const { sections } = getArticleBody(article.id, language);
+    const bodyText = getPlainText(sections.join(''));
     if (!matchesQuery(`${titleText} ${bodyText}`, query)) continue;
     const excerpt = bodyText
       .replace(SENTENCE_BOUNDARY_PATTERN, '$1\n')

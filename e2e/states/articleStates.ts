@@ -14,6 +14,7 @@ async function searchList(driver: Driver, query: string): Promise<void> {
 async function openReader(driver: Driver, articleId: ArticleId): Promise<void> {
   await openList(driver);
   await driver.clickTestId(`article-card-${articleId}`);
+  await driver.page.getByText(driver.t('reader.disclaimer')).waitFor();
 }
 
 /** Centres the first visible element that contains `text`. */
@@ -56,6 +57,17 @@ export const ARTICLE_STATES: ScreenState[] = [
     name: 'reader',
     scenario: 'usual',
     open: driver => openReader(driver, 'toilets'),
+  },
+  {
+    name: 'reader-steps',
+    scenario: 'usual',
+    open: async driver => {
+      await openReader(driver, 'toilets');
+      await driver.page
+        .getByRole('list')
+        .nth(1)
+        .evaluate(element => element.scrollIntoView({ block: 'center' }));
+    },
   },
   {
     name: 'reader-items',

@@ -75,12 +75,11 @@ export function compileArticle(
   const text = getPlainText(html);
   validateText(text);
 
-  const [introduction = '', ...sections] = html.split(/(?=<h2>)/);
   return {
     summary: {
       title: getPlainText(titleHtml),
       minutes: getReadMinutes(text, language),
     },
-    body: { introduction, sections, sourceIds },
+    body: { sections: html.split(/(?=<h2>)/), sourceIds },
   };
 }

@@ -121,14 +121,12 @@ describe('list', () => {
 
 describe('reader', () => {
   it('check 12: shows the whole bundled body of an article', async () => {
-    const { introduction, sections } = getArticleBody('toilets', 'en');
+    const { sections } = getArticleBody('toilets', 'en');
 
     await openReader('toilets');
 
     const content = screen.getByTestId('article-content');
-    for (const line of getPlainText(introduction + sections.join('')).split(
-      '\n'
-    ))
+    for (const line of getPlainText(sections.join('')).split('\n'))
       expect(content).toHaveTextContent(line, { exact: false });
   });
 

@@ -14,8 +14,8 @@ it('splits the body at each heading', () => {
     'Intro.[S01]\n\n## A\n\n1. **One**\n\n## B\n\n> Two'
   );
 
-  expect(body.introduction).toBe('<p>Intro.</p>');
   expect(body.sections).toEqual([
+    '<p>Intro.</p>',
     '<h2>A</h2><ol><li><strong>One</strong></li></ol>',
     '<h2>B</h2><blockquote><p>Two</p></blockquote>',
   ]);
@@ -24,7 +24,7 @@ it('splits the body at each heading', () => {
 it('removes citation markers and the space before them', () => {
   const { body } = compileBody('One [S01][S06]. Two. [S01] Three.');
 
-  expect(body.introduction).toBe('<p>One. Two. Three.</p>');
+  expect(body.sections[0]).toBe('<p>One. Two. Three.</p>');
 });
 
 it('lists each cited source once, in register order', () => {
@@ -37,7 +37,7 @@ it.each([
   ['en', 'one\n**two**[S01]', '<p>one <strong>two</strong></p>'],
   ['ja', '水と\n食料[S01]', '<p>水と食料</p>'],
 ])('joins a soft line break in %s', (language, markdown, expectedHtml) => {
-  expect(compileBody(markdown, language).body.introduction).toBe(expectedHtml);
+  expect(compileBody(markdown, language).body.sections[0]).toBe(expectedHtml);
 });
 
 it.each([

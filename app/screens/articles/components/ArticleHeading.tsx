@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { Tag } from '@/components/Tag';
 import { CARD_GAP } from '@/constants/layout';
@@ -23,7 +24,7 @@ export function ArticleHeading({
   const isStacked = useIsStacked();
   const { title, minutes } = article.summary[useLanguage()];
   return (
-    <>
+    <Card>
       <View style={styles.row}>
         {!isStacked && (
           <IconBadge icon={article.icon} tone={article.tone} size={56} />
@@ -40,7 +41,7 @@ export function ArticleHeading({
           tone="neutral"
         />
       </View>
-    </>
+    </Card>
   );
 }
 

@@ -4,8 +4,8 @@ import {
   TRenderEngineProvider,
 } from '@native-html/render';
 import type { TRenderEngineConfig } from '@native-html/render';
-import { memo, useMemo } from 'react';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import type { AppTheme } from '@/constants/theme';
@@ -36,28 +36,26 @@ function createEngineConfig({ colors }: AppTheme): TRenderEngineConfig {
   };
 }
 
-/** Shares one render engine, styled with the app's theme, among its ArticleHtml descendants. */
-export function ArticleHtmlProvider({
-  children,
-}: PropsWithChildren): ReactElement {
+/** Renders each HTML section with one shared engine, in the app's typography. */
+export function ArticleHtml({
+  sections,
+}: {
+  sections: readonly string[];
+}): ReactElement {
   const theme = useAppTheme();
   const engineConfig = useMemo(() => createEngineConfig(theme), [theme]);
   return (
     <TRenderEngineProvider {...engineConfig}>
       <RenderHTMLConfigProvider renderers={BLOCK_RENDERERS}>
-        {children}
+        {sections.map(html => (
+          // contentWidth is required, but it only limits images, which articles lack.
+          <RenderHTMLSource
+            key={html}
+            source={{ html }}
+            contentWidth={MAX_CONTENT_WIDTH}
+          />
+        ))}
       </RenderHTMLConfigProvider>
     </TRenderEngineProvider>
   );
 }
-
-export const ArticleHtml = memo(function ArticleHtml({
-  html,
-}: {
-  html: string;
-}): ReactElement {
-  // contentWidth is required, but it only limits images, which articles lack.
-  return (
-    <RenderHTMLSource source={{ html }} contentWidth={MAX_CONTENT_WIDTH} />
-  );
-});
