@@ -89,9 +89,7 @@ it('neither throws nor writes for 10,000 mutations of a valid file', async () =>
     outcomes.add((await pickContent(device, content)).error ?? 'accepted');
 
   // An exception in the reader would be reported as `unreadable`.
-  expect(outcomes).toEqual(
-    new Set(['accepted', 'damaged', 'foreignFile', 'newerVersion'])
-  );
+  expect(outcomes).toEqual(new Set(['accepted', 'damaged', 'newerVersion']));
   expect(device.values).toEqual(oldValues);
   expect(device.store.getState()).toBe(oldState);
 });
