@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { LIMITS } from '@/domain/limits';
 import { MIN_TAKE_DURATION_MS } from '@/domain/voices';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type {
   Recording,
   RecordingProgress,
@@ -36,7 +37,6 @@ export function useVoiceRecording(): VoiceRecording {
   const discardTake = useAppStore(store => store.discardTake);
   const [state, setState] = useState<RecordingState>({ phase: 'ready' });
   const recording = useRef<Recording | null>(null);
-  const isBusy = useRef(false);
   const isMounted = useRef(false);
   const take = state.phase === 'review' ? state.take : null;
 
@@ -81,17 +81,14 @@ export function useVoiceRecording(): VoiceRecording {
     return { phase: 'review', take: result.take, isQuiet };
   }
 
-  async function startRecording(): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
+  const { runTask: startRecording } = useExclusiveTask(async () => {
     try {
       setState(await recordTake());
     } catch (error) {
       logger.logError('Requesting the microphone permission failed', error);
       setState({ phase: 'ready', problem: 'failed' });
     }
-    isBusy.current = false;
-  }
+  });
 
   return {
     state,
