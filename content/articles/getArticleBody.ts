@@ -5,7 +5,7 @@ import englishBodies from './bodies.en.generated.json';
 import japaneseBodies from './bodies.ja.generated.json';
 import type { ArticleId } from './catalog';
 
-/** With inline requires, the first call evaluates the bodies of `language` only. */
+/** With inline requires, the bodies are not evaluated before the first call. */
 export function getArticleBody(
   articleId: ArticleId,
   language: Language
