@@ -57,7 +57,7 @@ describe('access', () => {
     await pressHelp();
     expect(screen.getByText('No family contacts yet')).toBeOnTheScreen();
 
-    await pressButton('Choose in my messaging app');
+    await pressButton('Choose who to text');
 
     expect(services.smsComposer.calls).toEqual([
       { recipients: [], body: expect.stringMatching(/^I need help/) },

@@ -62,7 +62,7 @@ export const emergencyEn = {
       description: 'You can still choose someone in your messaging app.',
     },
     retryRead: 'Read my contacts again',
-    chooseRecipient: 'Choose in my messaging app',
+    chooseRecipient: 'Choose who to text',
     locating: {
       title: 'Finding where you are',
       safe: '“I’m safe” opens when the countdown ends, or sooner.',

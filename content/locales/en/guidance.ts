@@ -92,7 +92,7 @@ export const guidanceEn = {
     exit: 'Quick exit to Home',
     history:
       "Calls stay in your phone's call history. If someone checks your phone, delete them afterwards.",
-    danger: 'In danger right now? Call 110',
+    danger: 'In danger? Call 110',
     dialByHand:
       "If a # number doesn't dial, enter it on the Phone app's keypad, starting with #. Some IP phones can't reach these numbers.",
     topics: {

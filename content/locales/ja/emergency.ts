@@ -66,8 +66,8 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
       skip: '現在地なしですぐ送る',
     },
     opened: {
-      safe: '「無事です」のSMSを開きました',
-      help: '「助けて」のSMSを開きました',
+      safe: '「無事です」のSMSを作成',
+      help: '「助けて」のSMSを作成',
       description:
         'メッセージアプリで送信を押してください。届いたかどうかは、このアプリではわかりません。',
     },
@@ -98,7 +98,7 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     lastKnown: '{{time}}時点の位置',
     latitude: '緯度',
     longitude: '経度',
-    hint: '住所がわからないときは、119でこの数字を伝えてください。',
+    hint: '住所が不明なら、119でこの数字を伝えます。',
     searching: '現在地を確認しています。屋外や窓ぎわだと早く見つかります。',
     failed: '現在地を確認できません。SMSは現在地なしでも送れます。',
     undetermined: '位置情報を許可すると、SMSで現在地を伝えられます。',
@@ -114,10 +114,10 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     stopLight: 'ライト停止',
     startAlarm: 'ブザー',
     stopAlarm: 'ブザー停止',
-    lightHint: 'この画面を開いたまま、画面の明るさを上げてください。',
+    lightHint: '画面は開いたまま、明るくしてください。',
     screenOnly: '画面だけが光ります。背面のライトにはカメラの許可が必要です。',
     alarmHint: 'ブザー作動中。イヤホンは外してください。',
-    raiseVolume: '本体のボタンで音量を上げ、イヤホンは外してください。',
+    raiseVolume: '音量を上げて、イヤホンを外してください。',
     alarmFailed:
       'ブザーを鳴らせませんでした。もう一度試すか、硬いものをたたいて知らせてください。',
   },
