@@ -69,7 +69,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       '復元できませんでした。いまのデータはそのままです。スマホの空き容量を確認して、もう一度お試しください。',
     errors: {
       foreignFile: {
-        title: 'そなねこのファイルではありません',
+        title: 'そなねこのファイル\nではありません',
         message:
           '「データを書き出す」で作ったファイルを選んでください。名前は「sonaneko」で始まり「.json」で終わります。ZIPの場合は、先に展開してください。',
       },
@@ -79,7 +79,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
           '途中で切れたか、編集されたか、UTF-8以外の文字コードで保存された可能性があります。元のファイルをダウンロードしなおすか、もう一度書き出してください。',
       },
       newerVersion: {
-        title: '新しいバージョンのファイルです',
+        title: '新しいバージョンの\nファイルです',
         message:
           'このスマホのそなねこをアップデートしてから、もう一度選んでください。',
       },
@@ -112,7 +112,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     title: '寄付のご報告',
     description: '売上の一部の使いみち',
     pledgeCaption: 'わたしたちの約束',
-    pledge: '売上の一部を、\n被災した女性の支援に',
+    pledge: '売上の一部を、\n被災女性の支援に',
     speech: '支援を続ける非営利団体に寄付するよ。',
     emptyTitle: 'まだ寄付は行っていません',
     emptyMessage: '最初の寄付をしたら、ここでご報告します。',
@@ -124,7 +124,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       },
       receipt: {
         title: '領収書',
-        description: '寄付先の領収書の画像。拡大して確認できます',
+        description: '寄付先の領収書を、拡大できる画像で',
       },
       timing: {
         title: '寄付のたびに',
@@ -146,7 +146,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     heading: 'アプリ情報',
     description: 'プライバシー・出典など',
     version: 'バージョン {{version}}',
-    speech: 'ヨルだよ。「そなえ」と「ねこ」で、そなねこ。よろしくね。',
+    speech: 'ヨルだよ。「そなえ」と「ねこ」で、そなねこ。',
     privacy: {
       title: 'データはスマホの中だけ',
       storage:
