@@ -17,11 +17,12 @@ export function validateText(
   return length > maxLength ? 'tooLong' : null;
 }
 
-/** Folds case, character width and katakana to one comparable form. */
+/** Folds case, character width, the iOS keyboard's apostrophe and katakana to one comparable form. */
 function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/’/g, "'")
     .replace(KATAKANA_PATTERN, character =>
       String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
     );

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { Services } from '@/services/Services';
 
+import type { AfterShakingSlice } from './slices/afterShakingSlice';
 import type { ArticleSlice } from './slices/articleSlice';
 import type { BackupSlice } from './slices/backupSlice';
 import type { BagSlice } from './slices/bagSlice';
@@ -12,7 +13,8 @@ import type { ProfileSlice } from './slices/profileSlice';
 import type { StorageSlice } from './slices/storageSlice';
 import type { VoiceSlice } from './slices/voiceSlice';
 
-export type AppState = ArticleSlice &
+export type AppState = AfterShakingSlice &
+  ArticleSlice &
   BackupSlice &
   BagSlice &
   ContactSlice &

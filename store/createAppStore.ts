@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services/Services';
 
 import type { AppState, AppStore } from './AppState';
+import { createAfterShakingSlice } from './slices/afterShakingSlice';
 import { createArticleSlice } from './slices/articleSlice';
 import { createBackupSlice } from './slices/backupSlice';
 import { createBagSlice } from './slices/bagSlice';
@@ -17,6 +18,7 @@ export function createAppStore(services: Services): AppStore {
   return createStore<AppState>()((set, get) => {
     const context = { set, get, services };
     return {
+      ...createAfterShakingSlice(context),
       ...createArticleSlice(context),
       ...createBackupSlice(context),
       ...createBagSlice(context),

@@ -13,14 +13,12 @@ export interface ArticleMatch {
   excerpt?: string;
 }
 
-/** Returns the title and keyword matches of `typedQuery`, then the body matches. */
+/** Returns the title and keyword matches of `query`, then the body matches. */
 export function searchArticles(
   articles: readonly Article[],
-  typedQuery: string,
+  query: string,
   language: Language
 ): ArticleMatch[] {
-  // The iOS keyboard inserts U+2019 where the articles have U+0027.
-  const query = typedQuery.replace(/’/g, "'");
   const titleMatches: ArticleMatch[] = [];
   const bodyMatches: ArticleMatch[] = [];
   for (const article of articles) {

@@ -1,11 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { ChoiceError } from '@/components/profile/ChoiceError';
 import { QuestionForm } from '@/components/profile/QuestionForm';
 import { Screen } from '@/components/screen/Screen';
@@ -15,6 +12,7 @@ import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { EMPTY_DRAFT, isDraftComplete } from '@/domain/profileDraft';
 import type { Question } from '@/domain/profileDraft';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useProfileDraft } from '@/hooks/useProfileDraft';
 
 interface EditAnswerScreenProps {
@@ -26,7 +24,6 @@ export function EditAnswerScreen({
 }: EditAnswerScreenProps): ReactElement {
   const { question } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const store = useStoreApi();
   const showSnackbar = useShowSnackbar();
   const [initialDraft] = useState(
@@ -34,18 +31,10 @@ export function EditAnswerScreen({
   );
   const { draft, error, updateDraft, checkAnswer } =
     useProfileDraft(initialDraft);
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null
+  const { discardDialog, leaveAfterSave } = useDiscardGuard(
+    draft !== initialDraft,
+    { title: t('common.discardTitle'), message: t('common.discardMessage') }
   );
-
-  usePreventRemove(draft !== initialDraft && !isSaved, ({ data }) =>
-    setBlockedAction(data.action)
-  );
-  // goBack must follow the render that lifts the guard above.
-  useEffect(() => {
-    if (isSaved && navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation]);
 
   async function saveAnswer(): Promise<void> {
     const { saveProfile, requestNotificationPermission } = store.getState();
@@ -60,7 +49,7 @@ export function EditAnswerScreen({
     showSnackbar({
       text: t(changesPlan ? 'settings.bagUpdated' : 'settings.saved'),
     });
-    setIsSaved(true);
+    leaveAfterSave();
   }
 
   return (
@@ -82,16 +71,7 @@ export function EditAnswerScreen({
           onSubmit={saveAnswer}
         />
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmDialog
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      {discardDialog}
     </Screen>
   );
 }

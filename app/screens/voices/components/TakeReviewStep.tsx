@@ -1,6 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -16,6 +12,7 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsCompact } from '@/hooks/useLayoutMode';
 import type { Take } from '@/services/VoiceRecorder';
 
@@ -42,28 +39,21 @@ export function TakeReviewStep({
   onRetry,
 }: TakeReviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const saveVoice = useAppStore(state => state.saveVoice);
   const isCompact = useIsCompact();
   const { status, playFile } = useVoicePlayback();
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null
-  );
   useAnnouncement(t('recording.recorded'));
-
-  usePreventRemove(!isSaved, ({ data }) => setBlockedAction(data.action));
-  // goBack must follow the render that lifts the guard above.
-  useEffect(() => {
-    if (isSaved && navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation]);
+  const { discardDialog, leaveAfterSave } = useDiscardGuard(true, {
+    title: t('recording.discard.title'),
+    message: t('recording.discard.message'),
+  });
 
   async function keepTake(): Promise<void> {
     if (!label.validateLabel() || !(await saveVoice(slot, label.text, take)))
       return;
     showSnackbar({ text: t('recording.saved', { label: label.text.trim() }) });
-    setIsSaved(true);
+    leaveAfterSave();
   }
 
   return (
@@ -100,19 +90,7 @@ export function TakeReviewStep({
           <VoiceLabelField label={label} />
         </Card>
       </ScrollContent>
-      {blockedAction && (
-        <ConfirmDialog
-          title={t('recording.discard.title')}
-          message={t('recording.discard.message')}
-          confirmLabel={t('common.discard')}
-          isDestructive
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      {discardDialog}
     </Screen>
   );
 }
