@@ -13,7 +13,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Portable toilets',
     guide: '5 a day per person',
     reason:
-      'Toilets stop flushing when the water does. Holding on, or drinking less to avoid going, makes you ill.',
+      'Toilets stop flushing when the water does. Holding on, or drinking less to avoid going, can make you ill.',
   },
   'panty-liners': {
     title: 'Panty liners',
@@ -46,7 +46,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Disinfecting wipes',
     guide: 'Ten a day per person',
     reason:
-      'With no water to wash in, clean hands before meals and after the toilet keep illness away.',
+      'With no water for washing, wiping your hands before meals and after the toilet helps keep illness away.',
     keywords: 'hand sanitiser sanitizer alcohol',
   },
   'tooth-wipes': {
@@ -60,7 +60,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Portable bidet',
     guide: 'Or a bottle cap with small holes',
     reason:
-      "A little water is enough to wash where it matters most, which eases itching when you can't bathe.",
+      "When you can't bathe, a little water is enough to wash where it matters most.",
   },
   'toilet-paper': {
     title: 'Toilet paper',
@@ -90,7 +90,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'waist-pouch': {
     title: 'Waist pouch',
-    guide: 'Small enough to sleep in',
+    guide: 'Slim enough to sleep with',
     reason:
       'Things have been stolen in shelters. Keep your money, phone and keys on your body, even at night.',
     keywords: 'bag valuables',
@@ -99,7 +99,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Helmet or padded hood',
     guide: 'One each, kept beside the bag',
     reason:
-      'Tiles, glass and signs keep falling in aftershocks. Put it on before you step outside.',
+      'Tiles, glass and signs can fall in aftershocks. Put it on before you step outside.',
   },
   'work-gloves': {
     title: 'Work gloves',
@@ -130,7 +130,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Thick-soled shoes',
     guide: 'Worn in, and kept beside the bag',
     reason:
-      "Floors and streets may be covered in glass. Shoes that you already know won't give you blisters on a long walk.",
+      'Floors and streets may be covered in glass. Worn-in shoes are kinder to your feet on a long walk.',
     keywords: 'slippers',
   },
   'skin-care': {
@@ -144,7 +144,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Dry shampoo and hair ties',
     guide: 'A small bottle',
     reason:
-      'Days of unwashed hair wear you down. This clears the itch and smell without water.',
+      'Days of unwashed hair wear you down. This freshens it without water.',
   },
   'contraceptive-pills': {
     title: 'Contraceptive pills',
@@ -164,7 +164,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Painkillers and remedies',
     guide: 'For pain, stomach and colds',
     reason:
-      'The ones that you know agree with you will see you through until you can reach a doctor.',
+      'Familiar remedies can tide you over until you reach a doctor. Ask a pharmacist which ones suit you.',
     keywords: 'medicine',
   },
   'medicine-notebook': {
@@ -178,7 +178,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Masks',
     guide: 'One a day per person',
     reason:
-      "They guard against infection and a dry throat, and cover your face on days when you can't wash it.",
+      "They help guard against infection and a dry throat, and cover your face on days when you can't wash it.",
   },
   'first-aid-kit': {
     title: 'First-aid kit',
@@ -198,7 +198,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Heat packs',
     guide: 'Two a day per person',
     reason:
-      'With the heating off, a pack on your back or belly takes the edge off a cold night.',
+      'They help you stay warm with the heating off. Follow the packet, and take them off before you sleep.',
     keywords: 'kairo warmer',
   },
   'maternal-handbook': {
@@ -329,7 +329,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'Cash and coins',
     guide: 'Small notes and 10-yen coins',
     reason:
-      'Cards and phone payments stop with the power. Public phones take 10-yen coins.',
+      'Cards and phone payments may stop with the power. Public phones take 10-yen coins.',
     keywords: 'money',
   },
   'id-copies': {

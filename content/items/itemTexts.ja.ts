@@ -13,7 +13,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '携帯トイレ',
     guide: '1人1日5回',
     reason:
-      '断水すると、トイレは流せません。がまんしたり水分をひかえたりすると、体調をくずします。',
+      '断水すると、トイレを流せなくなります。がまんしたり水分をひかえたりするのは、体調をくずすもとです。',
     keywords: 'けいたいといれ かんいといれ 簡易トイレ',
   },
   'panty-liners': {
@@ -102,7 +102,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'ヘルメット・防災ずきん',
     guide: '1人1つ、バッグのそばに',
     reason:
-      '余震でも、かわらやガラス、看板が落ちてきます。外に出る前にかぶりましょう。',
+      '余震でも、かわらやガラス、看板が落ちてくることがあります。外に出る前にかぶりましょう。',
     keywords: 'ぼうさいずきん',
   },
   'work-gloves': {
@@ -116,7 +116,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '下着',
     guide: '1人3日分',
     reason:
-      '合うサイズの替えはなかなか届かず、洗濯もできません。使い捨てのものでも大丈夫です。',
+      '合うサイズの替えはなかなか届かず、洗濯もむずかしくなります。使い捨てのものでも大丈夫です。',
     keywords: 'したぎ しょーつ ぱんつ ぶら',
   },
   poncho: {
@@ -136,14 +136,14 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '底の厚い靴',
     guide: 'はき慣れたものをそばに',
     reason:
-      '床や道には、ガラスが散らばります。はき慣れた靴なら、長く歩いても靴ずれしにくいです。',
+      '床や道に、ガラスが散らばることがあります。はき慣れた靴なら、長く歩くときも安心です。',
     keywords: 'そこのあついくつ すにーかー',
   },
   'skin-care': {
     title: 'スキンケアとリップ',
     guide: '旅行用の小さいサイズ',
     reason:
-      '避難生活では肌が乾いて荒れがちで、多くの女性が必要としました。いつものお手入れは、心も落ち着かせます。',
+      '避難生活では肌が荒れがちで、ほしかったという女性の声が多いものです。いつものお手入れで、気持ちも落ち着きます。',
     keywords: 'けしょうすい 化粧水 くりーむ',
   },
   'dry-shampoo': {
@@ -157,7 +157,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '低用量ピル',
     guide: '飲んでいる人は予備を',
     reason:
-      '病院や薬局が開かないことがあり、避難所では言い出しにくいものです。予備の持ち方は、医師や薬剤師に相談してください。',
+      '病院や薬局が閉まることがあり、避難所ではピルのことを言い出しにくいものです。予備の持ち方は、医師や薬剤師に相談してください。',
     keywords: 'ていようりょうぴる ひにん くすり',
   },
   'prescription-medicine': {
@@ -170,7 +170,8 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   'common-medicine': {
     title: '痛み止めと常備薬',
     guide: '鎮痛薬・胃腸薬・かぜ薬',
-    reason: '飲み慣れた薬があれば、診てもらえるまでの間をしのげます。',
+    reason:
+      '飲み慣れた薬があれば、診てもらえるまでの間をしのげます。選ぶときは薬剤師に相談を。',
     keywords: 'いたみどめ じょうびやく くすり',
   },
   'medicine-notebook': {
@@ -182,7 +183,8 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   masks: {
     title: 'マスク',
     guide: '1人1日1枚',
-    reason: '感染やのどの乾燥を防ぎます。顔を洗えない日にも気が楽です。',
+    reason:
+      '感染やのどの乾燥の予防に役立ちます。顔を洗えない日にも気が楽です。',
   },
   'first-aid-kit': {
     title: '救急セット',
@@ -201,28 +203,29 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   'heat-packs': {
     title: '使い捨てカイロ',
     guide: '1人1日2個',
-    reason: '暖房が使えない夜も、腰やおなかを温められます。',
+    reason:
+      '暖房が使えないときに、体を温められます。表示どおりに使い、寝る前には外しましょう。',
     keywords: 'つかいすてかいろ',
   },
   'maternal-handbook': {
     title: '母子健康手帳',
-    guide: '診察券と一緒に防水袋へ',
+    guide: '診察券とともに防水袋へ',
     reason:
       'はじめて会う医師や助産師にも、妊娠の経過や子どもの記録をすぐに伝えられます。',
     keywords: 'ぼしけんこうてちょう ぼしてちょう 母子手帳',
   },
   'liquid-formula': {
     title: '液体ミルク',
-    guide: '赤ちゃん1人で1日6回',
+    guide: '赤ちゃん1人1日6回',
     reason:
       'お湯も調乳もいりません。未開封なら常温で6〜12か月もちます。飲み残しは捨ててください。',
     keywords: 'えきたいみるく',
   },
   'baby-diapers': {
     title: '子どものおむつ',
-    guide: '使う子1人で1日10枚',
+    guide: '子ども1人1日10枚',
     reason:
-      '届くおむつは、サイズが合わないことがあります。成長に合わせて入れかえましょう。',
+      '支援物資のおむつは、サイズが合わないことがあります。成長に合わせて入れかえましょう。',
     keywords: 'こどものおむつ あかちゃん',
   },
   'disposable-bottles': {
@@ -240,7 +243,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'baby-food': {
     title: 'ベビーフード・おやつ',
-    guide: '子ども1人で1日3食',
+    guide: '子ども1人1日3食',
     reason:
       '慣れない味は食べてくれないことがあり、アレルギー対応の食品も不足します。食べ慣れたものを。',
     keywords: 'りにゅうしょく 離乳食',
@@ -263,14 +266,14 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '大人用おむつ',
     guide: 'いつものサイズと種類で',
     reason:
-      'トイレが遠かったり、使えなかったりします。届く物資ではサイズが合わないこともあります。',
+      'トイレが近くになかったり、使えなかったりすることがあります。支援物資のサイズが合うとも限りません。',
     keywords: 'おとなようおむつ にょうとりぱっど',
   },
   'care-medicine': {
     title: '家族の薬とケア用品',
-    guide: '本人のお薬手帳も一緒に',
+    guide: '本人のお薬手帳も入れて',
     reason:
-      '薬は切らせません。入れ歯の洗浄剤や補聴器の電池も、使っていれば一緒に入れましょう。',
+      '毎日の薬は、切らさないことが大切です。入れ歯の洗浄剤や補聴器の電池も、使っていれば入れましょう。',
     keywords: 'かぞくのくすり いれば ほちょうき',
   },
   'help-card': {
@@ -298,12 +301,12 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: 'キャリーとリード',
     guide: 'バッグのそばに置く',
     reason:
-      '避難所では、ケージで過ごすのが基本です。今から慣らしておき、健康の記録と一緒に写った写真も入れましょう。',
+      '避難所では、ケージで過ごすのが基本です。今から慣らしておき、健康の記録や、飼い主と写った写真も入れましょう。',
     keywords: 'けーじ ぺっと',
   },
   'pet-toilet-supplies': {
     title: 'ペットシーツ・猫砂',
-    guide: '処理用の袋も一緒に',
+    guide: '処理用の袋も入れて',
     reason:
       '避難所では、飼い主が排せつの世話をします。清潔にできると、まわりの人とも過ごしやすくなります。',
     keywords: 'ねこすな といれ',
@@ -333,7 +336,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     title: '現金と小銭',
     guide: '千円札と10円玉',
     reason:
-      '停電すると、カードやスマホで払えません。公衆電話には10円玉が役立ちます。',
+      '停電すると、カードやスマホで払えないことがあります。公衆電話には10円玉が役立ちます。',
     keywords: 'げんきん こぜに おかね',
   },
   'id-copies': {

@@ -813,7 +813,8 @@ export const SOURCES: readonly Source[] = [
   },
   {
     id: 'S136',
-    title: '帰宅困難者対策（一般・事業者の方へ）',
+    title:
+      '帰宅困難者対策（一般・事業者の方へ）（町田駅周辺一時滞在施設マップ）',
     englishGloss: 'Measures for stranded people',
     publisher: { en: 'Machida City', ja: '町田市' },
     url: 'https://www.city.machida.tokyo.jp/kurashi/bouhan/bousai/earthquake/kohoubousaimap.html',
@@ -826,15 +827,6 @@ export const SOURCES: readonly Source[] = [
     url: 'https://www.bousai.metro.tokyo.lg.jp/content/tb2023/pageindices/index123.html',
   },
   {
-    id: 'S138',
-    description: {
-      en: 'Guidance on disaster victim certificates',
-      ja: '罹災証明書と被災届出証明書の案内',
-    },
-    publisher: { en: 'Kamaishi City', ja: '釜石市' },
-    url: 'https://city.kamaishi.iwate.jp/docs/2021080200089',
-  },
-  {
     id: 'S139',
     description: {
       en: 'Applying for a disaster victim certificate',
@@ -842,5 +834,13 @@ export const SOURCES: readonly Source[] = [
     },
     publisher: { en: 'Genkai Town', ja: '玄海町' },
     url: 'https://www.town.genkai.lg.jp/site/bousai-portal/52523.html',
+  },
+  {
+    id: 'S140',
+    title: '令和7年8月大雨災害に伴う罹災証明書・被害届出兼証明書の申請受付',
+    englishGloss:
+      'Applying for a disaster victim certificate after the August 2025 rain',
+    publisher: { en: 'Onga Town', ja: '遠賀町' },
+    url: 'https://www.town.onga.lg.jp/soshiki/4/74713.html',
   },
 ];
