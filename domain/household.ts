@@ -43,6 +43,15 @@ export function toggleHouseholdAnswer(
   return [...answers.filter(other => !isExcluded(other)), answer];
 }
 
+export function hasConflictingAnswers(
+  answers: readonly HouseholdAnswer[]
+): boolean {
+  return (
+    answers.includes('alone') &&
+    answers.some(answer => COHABITANT_ANSWERS.includes(answer))
+  );
+}
+
 /** Returns 0 when `answer` is not selected. */
 export function getDependentCount(
   { household, householdCounts }: Household,

@@ -30,7 +30,7 @@ export function validatePhoneNumber(input: string): PhoneError | null {
   return digitCount > MAX_PHONE_DIGITS ? 'tooLong' : null;
 }
 
-function toDomesticNumber(input: string): string {
+export function toDomesticNumber(input: string): string {
   return normalizePhoneNumber(input).replace(/^\+81/, '0');
 }
 

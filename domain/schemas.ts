@@ -33,6 +33,12 @@ function createTextSchema(maxLength: number): StringSchema {
   );
 }
 
+function createRequiredTextSchema(maxLength: number): StringSchema<string> {
+  return createTextSchema(maxLength)
+    .matches(/\S/, '${path} must not be blank')
+    .required();
+}
+
 const idSchema = string().max(MAX_ID_LENGTH).required();
 const countSchema = number().integer().min(0).required();
 const dependentCountSchema = number()
@@ -54,7 +60,7 @@ export const instantSchema = string().test(
 
 export const profileSchema: ObjectSchema<Profile> = object({
   id: countSchema,
-  displayName: createTextSchema(LIMITS.displayNameLength).required(),
+  displayName: createRequiredTextSchema(LIMITS.displayNameLength),
   household: array(string().oneOf(HOUSEHOLD_ANSWERS).required())
     .min(1)
     .max(HOUSEHOLD_ANSWERS.length)
@@ -81,7 +87,7 @@ export const itemStateSchema: ObjectSchema<ItemState> = object({
 
 export const customItemSchema: ObjectSchema<CustomItem> = object({
   id: idSchema,
-  name: createTextSchema(LIMITS.customItemNameLength).required(),
+  name: createRequiredTextSchema(LIMITS.customItemNameLength),
   category: string().oneOf(CATEGORIES).required(),
   quantity: createTextSchema(LIMITS.customItemQuantityLength).defined(),
 });
@@ -105,7 +111,7 @@ export const dailySuggestionSchema: ObjectSchema<DailySuggestion> = object({
 
 export const contactSchema: ObjectSchema<Contact> = object({
   id: countSchema,
-  name: createTextSchema(LIMITS.contactNameLength).required(),
+  name: createRequiredTextSchema(LIMITS.contactNameLength),
   phone: string().matches(PHONE_PATTERN).required(),
 });
 
@@ -121,7 +127,7 @@ export const periodEntrySchema: ObjectSchema<PeriodEntry> = object({
 
 export const voiceClipSchema: ObjectSchema<VoiceClip> = object({
   slot: number().integer().min(1).max(LIMITS.voiceSlotCount).required(),
-  label: createTextSchema(LIMITS.voiceLabelLength).required(),
+  label: createRequiredTextSchema(LIMITS.voiceLabelLength),
   filePath: string().required(),
   durationMs: countSchema.max(LIMITS.voiceDurationMs),
   createdAt: instantSchema.required(),

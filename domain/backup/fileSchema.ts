@@ -1,7 +1,9 @@
 import { array, number, object, string } from 'yup';
-import type { AnyObjectSchema, Schema } from 'yup';
+import type { AnyObject, AnyObjectSchema, Schema } from 'yup';
 
+import { hasConflictingAnswers } from '../household';
 import { LIMITS } from '../limits';
+import { toDomesticNumber } from '../phoneNumbers';
 import * as schemas from '../schemas';
 import { EXPORT_VERSION } from './fileFormat';
 
@@ -47,19 +49,27 @@ function limitDates(
   );
 }
 
+/** Rejects rows that share a value of `keyName`, compared after `normalizeValue`. */
+function requireUnique(
+  rowsSchema: Schema<AnyObject[] | undefined>,
+  keyName: string,
+  normalizeValue = (value: unknown): unknown => value
+): Schema {
+  return rowsSchema.test(
+    `unique-${keyName}`,
+    `\${path} must not repeat a value of ${keyName}`,
+    (rows = []) =>
+      new Set(rows.map(row => normalizeValue(row?.[keyName]))).size ===
+      rows.length
+  );
+}
+
 function createRowsSchema(
   rowSchema: AnyObjectSchema,
   keyName: string,
   maxRowCount: number
 ): Schema {
-  return array(rowSchema.required())
-    .max(maxRowCount)
-    .test(
-      'uniqueKeys',
-      `\${path} must not repeat a value of ${keyName}`,
-      (rows = []) =>
-        new Set(rows.map(row => row?.[keyName])).size === rows.length
-    );
+  return requireUnique(array(rowSchema.required()).max(maxRowCount), keyName);
 }
 
 const rowIdSchema = number()
@@ -68,6 +78,37 @@ const rowIdSchema = number()
   .max(IMPORT_LIMITS.rowId)
   .required();
 const dayCountSchema = rowIdSchema.max(IMPORT_LIMITS.streakDayCount);
+
+const profileSchema = schemas.profileSchema.test(
+  'household',
+  '${path}.household must not combine "alone" with a cohabitant',
+  profile =>
+    !Array.isArray(profile?.household) ||
+    !hasConflictingAnswers(profile.household)
+);
+
+const contactsSchema = requireUnique(
+  createRowsSchema(
+    schemas.contactSchema.shape({ id: rowIdSchema }),
+    'id',
+    LIMITS.contactCount
+  ),
+  'phone',
+  phone => (typeof phone === 'string' ? toDomesticNumber(phone) : phone)
+);
+
+const periodsSchema = requireUnique(
+  createRowsSchema(
+    limitDates(
+      schemas.periodEntrySchema.shape({ id: rowIdSchema }),
+      'startDate',
+      'endDate'
+    ),
+    'id',
+    IMPORT_LIMITS.periodCount
+  ),
+  'startDate'
+);
 
 const streakSchema = schemas.streakSchema.shape({
   current: dayCountSchema,
@@ -95,7 +136,7 @@ export const exportFileSchema = limitDates(
   object({
     version: number().oneOf([EXPORT_VERSION]).required(),
     exportedAt: schemas.instantSchema.required(),
-    profile: limitDates(schemas.profileSchema, 'createdAt').required(),
+    profile: limitDates(profileSchema, 'createdAt').required(),
     customItems: createRowsSchema(
       schemas.customItemSchema,
       'id',
@@ -116,20 +157,8 @@ export const exportFileSchema = limitDates(
       'completedAllAt',
       'nextReviewAt'
     ).required(),
-    contacts: createRowsSchema(
-      schemas.contactSchema.shape({ id: rowIdSchema }),
-      'id',
-      LIMITS.contactCount
-    ).required(),
-    periods: createRowsSchema(
-      limitDates(
-        schemas.periodEntrySchema.shape({ id: rowIdSchema }),
-        'startDate',
-        'endDate'
-      ),
-      'id',
-      IMPORT_LIMITS.periodCount
-    ).required(),
+    contacts: contactsSchema.required(),
+    periods: periodsSchema.required(),
     voices: createRowsSchema(
       limitDates(voiceSchema, 'createdAt'),
       'slot',

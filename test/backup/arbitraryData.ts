@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
 import { BUNDLED_ITEMS } from '@/content/items/bagItems';
+import { hasConflictingAnswers } from '@/domain/household';
 import { CATEGORIES } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
+import { toDomesticNumber } from '@/domain/phoneNumbers';
 import { HOUSEHOLD_ANSWERS, THEME_MODES, WORRIES } from '@/domain/tables';
 
 const instant = fc
@@ -17,7 +19,9 @@ const rowId = fc.nat();
 const itemId = fc.constantFrom(...BUNDLED_ITEMS.map(item => item.id), 'old-id');
 
 const createText = (maxLength, minLength = 1) =>
-  fc.string({ unit: 'binary', minLength, maxLength, size: 'max' });
+  fc
+    .string({ unit: 'binary', minLength, maxLength, size: 'max' })
+    .filter(text => text.trim().length >= minLength);
 const createRecord = (requiredFields, optionalFields = {}) =>
   fc.record(
     { ...requiredFields, ...optionalFields },
@@ -25,12 +29,15 @@ const createRecord = (requiredFields, optionalFields = {}) =>
   );
 const createRows = (row, keyName, maxLength) =>
   fc.uniqueArray(row, { selector: value => value[keyName], maxLength });
+const areUnique = values => new Set(values).size === values.length;
 
 const profile = createRecord(
   {
     id: rowId,
     displayName: createText(LIMITS.displayNameLength),
-    household: fc.subarray([...HOUSEHOLD_ANSWERS], { minLength: 1 }),
+    household: fc
+      .subarray([...HOUSEHOLD_ANSWERS], { minLength: 1 })
+      .filter(answers => !hasConflictingAnswers(answers)),
     topWorry: fc.constantFrom(...WORRIES),
     periodTracking: fc.boolean(),
     reminderTime: instant.map(text => text.slice(11, 16)),
@@ -91,8 +98,12 @@ export const arbitraryData = createRecord({
     {},
     { completedAllAt: fc.option(instant), nextReviewAt: fc.option(instant) }
   ),
-  contacts: createRows(contact, 'id', LIMITS.contactCount),
-  periods: createRows(period, 'id', 20),
+  contacts: createRows(contact, 'id', LIMITS.contactCount).filter(rows =>
+    areUnique(rows.map(row => toDomesticNumber(row.phone)))
+  ),
+  periods: createRows(period, 'id', 20).filter(rows =>
+    areUnique(rows.map(row => row.startDate))
+  ),
   voices: createRows(voice, 'slot', LIMITS.voiceSlotCount),
   settings: createRecord(
     {},

@@ -1,5 +1,6 @@
 import exportFixture from '@/test/fixtures/export-v1.json';
 
+import { addLocalDays } from '../../dates';
 import { parseExportFile } from '../parseExportFile';
 
 const FIXTURE_JSON = JSON.stringify(exportFixture);
@@ -137,6 +138,20 @@ it.each([
   ['an id that cannot be incremented', { 'contacts.0.id': 2 ** 53 }],
   ['a duplicate contact id', { 'contacts.1.id': 1 }],
   ['a duplicate period id', { 'periods.1.id': 1 }],
+  ['a duplicate phone number', { 'contacts.1.phone': contact.phone }],
+  [
+    'a phone number in its +81 and domestic forms',
+    { 'contacts.0.phone': '09012345678', 'contacts.1.phone': '+819012345678' },
+  ],
+  ['a duplicate period start', { 'periods.1.startDate': period.startDate }],
+  ['a blank display name', { 'profile.displayName': ' \u3000' }],
+  ['a blank contact name', { 'contacts.0.name': ' ' }],
+  ['a blank custom item name', { 'customItems.0.name': ' ' }],
+  ['a blank voice label', { 'voices.0.label': ' ' }],
+  [
+    'conflicting household answers',
+    { 'profile.household': ['alone', 'partner'] },
+  ],
   ['a duplicate itemId', { 'itemStates.1.itemId': 'sanitary-pads' }],
   ['a duplicate custom item id', { 'customItems.1': customItem }],
   ['a bundled id on a custom item', { 'customItems.0.id': 'pet-food' }],
@@ -147,10 +162,26 @@ it.each([
   ['a non-base64 character', { 'voices.0.audioBase64': 'QU*D' }],
   ['misplaced padding', { 'voices.0.audioBase64': 'QU=D' }],
   ['oversized audio', { 'voices.0.audioBase64': 'QUJD'.repeat(1_000_001) }],
-  ['11 contacts', { contacts: createRows(11, contact) }],
+  [
+    '11 contacts',
+    {
+      contacts: createRows(11, contact).map(row => ({
+        ...row,
+        phone: `090000000${row.id}`,
+      })),
+    },
+  ],
   ['101 custom items', { customItems: createRows(101, customItem) }],
   ['501 item states', { itemStates: createRows(501, itemState, 'itemId') }],
-  ['2,001 periods', { periods: createRows(2001, period) }],
+  [
+    '2,001 periods',
+    {
+      periods: createRows(2001, period).map(({ id }) => ({
+        id,
+        startDate: addLocalDays('2000-01-01', id),
+      })),
+    },
+  ],
   ['501 article ids', { 'settings.readArticleIds': Array(501).fill('id') }],
 ])('reports %s as damaged', (_, changes) => {
   expect(parseChanged(changes)).toEqual({ error: 'damaged' });
