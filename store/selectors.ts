@@ -4,6 +4,7 @@ import { createBagItems } from '@/content/items/bagItems';
 import { getDatedItems, groupByExpiryStatus } from '@/domain/expiry';
 import type { Household } from '@/domain/household';
 import { createItemStateMap } from '@/domain/items';
+import { LIMITS } from '@/domain/limits';
 import {
   createPlan,
   getCheckedItems,
@@ -79,4 +80,10 @@ export function selectStreakCount(state: AppState): number {
     state.today,
     selectProgress(state).isComplete
   );
+}
+
+export function selectIsCustomItemLimitReached({
+  tables,
+}: TableState): boolean {
+  return tables.customItems.length >= LIMITS.customItemCount;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
   onDismiss: () => void;
 }
 
-export function ConfirmDialog({
+function BaseConfirmDialog({
   message,
   confirmLabel,
   isDestructive = false,
@@ -53,6 +54,36 @@ export function ConfirmDialog({
       {message ? <AppText color="onSurfaceVariant">{message}</AppText> : null}
       {children}
     </AppDialog>
+  );
+}
+
+export function ConfirmDialog({
+  isDirty = false,
+  ...props
+}: ConfirmDialogProps & {
+  /** Set while the form differs from its initial values, so that a dismissal asks first. */
+  isDirty?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isDiscardPending, setIsDiscardPending] = useState(false);
+  // Both branches return the same element type, so that one native Modal stays mounted.
+  if (isDiscardPending) {
+    return (
+      <BaseConfirmDialog
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={props.onDismiss}
+        onDismiss={() => setIsDiscardPending(false)}
+      />
+    );
+  }
+  return (
+    <BaseConfirmDialog
+      {...props}
+      onDismiss={isDirty ? () => setIsDiscardPending(true) : props.onDismiss}
+    />
   );
 }
 

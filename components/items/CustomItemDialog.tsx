@@ -9,10 +9,13 @@ import { CATEGORIES } from '@/domain/items';
 import { LIMITS } from '@/domain/limits';
 import type { CustomItem } from '@/domain/tables';
 import { validateText } from '@/domain/text';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { selectIsCustomItemLimitReached } from '@/store/selectors';
 
 import { AppText } from '../AppText';
 import { ChoiceChip } from '../ChoiceChip';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { ErrorText } from '../ErrorText';
 import { TextField } from '../TextField';
 
 interface CustomItemDialogProps {
@@ -30,15 +33,21 @@ export function CustomItemDialog({
   const { t } = useTranslation();
   const store = useStoreApi();
   const showSnackbar = useShowSnackbar();
-  const [name, setName] = useState(item?.name ?? initialName);
-  const [quantity, setQuantity] = useState(item?.quantity ?? '');
-  const [category, setCategory] = useState(item?.category ?? 'basics');
+  const initialFields = item ?? {
+    name: initialName,
+    quantity: '',
+    category: 'basics' as const,
+  };
+  const [name, setName] = useState(initialFields.name);
+  const [quantity, setQuantity] = useState(initialFields.quantity);
+  const [category, setCategory] = useState(initialFields.category);
+  const [isLimitShown, setIsLimitShown] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const nameError = validateText(name, LIMITS.customItemNameLength);
   const isQuantityTooLong =
     validateText(quantity, LIMITS.customItemQuantityLength) === 'tooLong';
 
-  async function saveItem(): Promise<void> {
+  const { runTask: saveItem } = useExclusiveTask(async () => {
     setIsSubmitted(true);
     if (nameError || isQuantityTooLong) return;
     const { addCustomItem, updateCustomItem } = store.getState();
@@ -46,12 +55,15 @@ export function CustomItemDialog({
     const isSaved = await (item
       ? updateCustomItem({ ...item, ...fields })
       : addCustomItem(fields));
-    if (!isSaved) return;
+    if (!isSaved)
+      return setIsLimitShown(
+        !item && selectIsCustomItemLimitReached(store.getState())
+      );
     showSnackbar({
       text: t('customItem.saved', { category: t(`categories.${category}`) }),
     });
     onDismiss();
-  }
+  });
 
   const nameMessages = {
     empty: t('customItem.emptyName'),
@@ -62,9 +74,19 @@ export function CustomItemDialog({
       title={t(item ? 'customItem.editTitle' : 'customItem.addTitle')}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={
+        name !== initialFields.name ||
+        quantity !== initialFields.quantity ||
+        category !== initialFields.category
+      }
       onConfirm={saveItem}
       onDismiss={onDismiss}
     >
+      {isLimitShown && (
+        <ErrorText
+          message={t('customItem.full', { max: LIMITS.customItemCount })}
+        />
+      )}
       <TextField
         label={t('customItem.name')}
         error={isSubmitted && nameError ? nameMessages[nameError] : null}

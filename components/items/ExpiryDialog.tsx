@@ -41,10 +41,10 @@ export function ExpiryDialog({
     savedExpiry ? getExpiryDayText(savedExpiry) : ''
   );
   const expiry = createExpiryDate(selection.year, selection.month, dayText);
+  const [initialExpiry] = useState(expiry);
 
   async function saveExpiry(value: LocalDate | null): Promise<void> {
-    await updateItem(item.id, { expiry: value });
-    onDismiss();
+    if (await updateItem(item.id, { expiry: value })) onDismiss();
   }
 
   return (
@@ -52,6 +52,7 @@ export function ExpiryDialog({
       title={t('expiry.dialogTitle', { item: item.text[language].title })}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={expiry !== initialExpiry}
       onConfirm={() => expiry && saveExpiry(expiry)}
       onDismiss={onDismiss}
     >

@@ -41,6 +41,7 @@ export function NoteDialog({
       title={item.text[language].title}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={note !== savedNote}
       onConfirm={saveNote}
       onDismiss={onDismiss}
     >

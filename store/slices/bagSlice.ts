@@ -1,5 +1,6 @@
 import { toLocalDate } from '@/domain/dates';
 import { updateItemState } from '@/domain/items';
+import { LIMITS } from '@/domain/limits';
 import { scheduleNextReview } from '@/domain/review';
 import type { CustomItem, ItemState } from '@/domain/tables';
 
@@ -13,6 +14,7 @@ export interface BagSlice {
     itemId: string,
     fields: Partial<Omit<ItemState, 'itemId'>>
   ): Promise<boolean>;
+  /** Also resolves to false when LIMITS.customItemCount is reached. */
   addCustomItem(fields: CustomItemFields): Promise<boolean>;
   updateCustomItem(item: CustomItem): Promise<boolean>;
   deleteCustomItem(itemId: string): Promise<boolean>;
@@ -38,13 +40,16 @@ export function createBagSlice({ get }: SliceContext): BagSlice {
       get().applyChange(({ itemStates }) => ({
         itemStates: updateItemState(itemStates, itemId, fields),
       })),
-    addCustomItem: fields =>
-      get().applyChange(({ customItems }, now) => ({
-        customItems: [
-          ...customItems,
-          { id: createCustomItemId(customItems, now), ...fields },
-        ],
-      })),
+    addCustomItem: async fields => {
+      let isFull = false;
+      const isApplied = await get().applyChange(({ customItems }, now) => {
+        isFull = customItems.length >= LIMITS.customItemCount;
+        if (isFull) return {};
+        const id = createCustomItemId(customItems, now);
+        return { customItems: [...customItems, { id, ...fields }] };
+      });
+      return isApplied && !isFull;
+    },
     updateCustomItem: updatedItem =>
       get().applyChange(({ customItems }) => ({
         customItems: customItems.map(item =>

@@ -56,15 +56,34 @@ it('check 8: a recording stops by itself at 10 s', async () => {
   ).toBeOnTheScreen();
   await advanceTime(100);
   expect(services.voiceRecorder.isRecording).toBe(false);
+});
+
+it('stores a kept take in its slot', async () => {
+  await openVoices('usual');
+  await pressButton('Record the first voice');
+  await pressButton('Start recording');
+  await advanceTime(10_000);
 
   await pressRole('radio', 'Grandma');
   await pressButton('Keep this voice');
+
   expect(
     screen.getByRole('button', { name: 'Play Grandma' })
   ).toBeOnTheScreen();
   expect(readVoices()).toMatchObject([
     { slot: 1, durationMs: 10_000, filePath: listFileNames()[0] },
   ]);
+});
+
+it('asks before it discards an edited label', async () => {
+  await openVoices('usual,three-voices');
+  await pressButton('Edit');
+  await pressButton(/^Rename.*Dad/);
+  await typeText('Whose voice is it?', 'Haru');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 describe('playback', () => {
@@ -199,14 +218,22 @@ describe('recording', () => {
     expect(listFileNames()).toEqual([]);
   });
 
-  it('warns about a silent take and requires a name', async () => {
+  it('warns about a silent take', async () => {
     await openVoices('usual,microphone-silent');
+    await pressButton('Record the first voice');
+
+    await recordTake();
+
+    expect(screen.getByText(/very quiet/)).toBeOnTheScreen();
+  });
+
+  it('rejects an empty label', async () => {
+    await openVoices('usual');
     await pressButton('Record the first voice');
     await recordTake();
 
     await pressButton('Keep this voice');
 
-    expect(screen.getByText(/very quiet/)).toBeOnTheScreen();
     expect(screen.getByText(/Enter a name/)).toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ import { CustomItemDialog } from '@/components/items/CustomItemDialog';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { LIMITS } from '@/domain/limits';
+import { selectIsCustomItemLimitReached } from '@/store/selectors';
 
 interface AddItemDialog {
   addItemDialog: ReactElement | null;
@@ -16,9 +17,7 @@ interface AddItemDialog {
 export function useAddItemDialog(initialName: string): AddItemDialog {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
-  const isFull = useAppStore(
-    state => state.tables.customItems.length >= LIMITS.customItemCount
-  );
+  const isFull = useAppStore(selectIsCustomItemLimitReached);
   const [isOpen, setIsOpen] = useState(false);
   return {
     addItemDialog: isOpen ? (

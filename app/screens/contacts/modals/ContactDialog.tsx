@@ -38,7 +38,6 @@ export function ContactDialog({
   const initialPhone = formatPhoneNumber(contact?.phone ?? '');
   const [name, setName] = useState(initialName);
   const [phone, setPhone] = useState(initialPhone);
-  const [isDiscardPending, setIsDiscardPending] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const draft = { id: contact?.id, name, phone };
   const isDirty = name !== initialName || phone !== initialPhone;
@@ -75,26 +74,14 @@ export function ContactDialog({
     if (isFirstContact) void locationProvider.requestPermission();
   }
 
-  // Both branches return a ConfirmDialog, so that one native Modal stays mounted.
-  if (isDiscardPending) {
-    return (
-      <ConfirmDialog
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        isDestructive
-        onConfirm={onDismiss}
-        onDismiss={() => setIsDiscardPending(false)}
-      />
-    );
-  }
   return (
     <ConfirmDialog
       title={t(contact ? 'contacts.editTitle' : 'contacts.add')}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={isDirty}
       onConfirm={submitForm}
-      onDismiss={isDirty ? () => setIsDiscardPending(true) : onDismiss}
+      onDismiss={onDismiss}
     >
       <TextField
         label={t('contacts.name')}

@@ -61,6 +61,10 @@ export function PeriodDialog({
       title={t(id === undefined ? 'records.add' : 'records.form.editTitle')}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={
+        draft.startDate !== initialDraft.startDate ||
+        (draft.endDate ?? null) !== (initialDraft.endDate ?? null)
+      }
       onConfirm={saveDraft}
       onDismiss={onDismiss}
     >

@@ -31,6 +31,7 @@ export function RenameVoiceDialog({
       title={t('voices.rename')}
       confirmLabel={t('common.save')}
       hasInput
+      isDirty={label.text !== voice.label}
       onConfirm={saveLabel}
       onDismiss={onDismiss}
     >

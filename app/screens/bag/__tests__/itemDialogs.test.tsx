@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { createProfile } from '@/dev/scenarios/sampleData';
+import { readStoredTable } from '@/test/createTestStore';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '@/test/renderApp';
+
+async function searchBag(query) {
+  const services = await renderApp({ profile: createProfile() });
+  await openTab('Bag');
+  await typeText('Search my bag', query);
+  return services;
+}
+
+async function openItemDialog(buttonName) {
+  await searchBag('whistle');
+  await pressButton(/^Whistle/);
+  await pressButton(buttonName);
+}
+
+async function openCustomItemDialog() {
+  const services = await searchBag('Teddy');
+  await pressButton('Add it as my own item');
+  return services;
+}
+
+async function pressHardwareBack() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await advanceTime();
+}
+
+describe.each([
+  ['Note', () => openItemDialog('Add note')],
+  ['Day (optional)', () => openItemDialog('Add expiry')],
+  ['Quantity (optional)', openCustomItemDialog],
+])('Android Back in the dialog with field "%s"', (label, openDialog) => {
+  it('closes an unchanged form', async () => {
+    await openDialog();
+
+    await pressHardwareBack();
+
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+
+  it('keeps the input when the discard is cancelled', async () => {
+    await openDialog();
+    await typeText(label, '12');
+
+    await pressHardwareBack();
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('12');
+  });
+});
+
+it('adds one custom item on a double tap of Save', async () => {
+  const services = await openCustomItemDialog();
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTime();
+
+  expect(readStoredTable(services, 'customItems')).toHaveLength(1);
+});
