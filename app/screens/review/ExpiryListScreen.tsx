@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useListProps } from '@/components/screen/ScrollContent';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
+import { useOpenBag } from '@/hooks/useOpenBag';
 import { selectExpiryGroups } from '@/store/selectors';
 
 import { LiveItemRow } from './components/LiveItemRow';
@@ -19,7 +19,7 @@ const STATUSES = ['expired', 'expiring', 'valid'] as const;
 
 export function ExpiryListScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openChecklist = useOpenBag('checklist');
   const listProps = useListProps();
   const groups = useFocusSnapshot(selectExpiryGroups);
   const sections = STATUSES.map(status => ({
@@ -54,16 +54,7 @@ export function ExpiryListScreen(): ReactElement {
             title={t('expiry.empty.title')}
             message={t('expiry.empty.message')}
           >
-            <Button
-              label={t('expiry.empty.action')}
-              onPress={() =>
-                navigation.navigate(
-                  'Main',
-                  { screen: 'Bag', params: { mode: 'checklist' } },
-                  { pop: true }
-                )
-              }
-            />
+            <Button label={t('expiry.empty.action')} onPress={openChecklist} />
           </EmptyState>
         }
       />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { isSupplyReminderDue } from '@/domain/cycle';
+import { useOpenBag } from '@/hooks/useOpenBag';
 import type { AppState } from '@/store/AppState';
 
 const selectIsReminderDue = createSelector(
@@ -28,18 +28,11 @@ const selectIsReminderDue = createSelector(
 export function PeriodBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const navigation = useNavigation();
+  const openShoppingList = useOpenBag('shopping');
   const showSnackbar = useShowSnackbar();
   const isDue = useAppStore(selectIsReminderDue);
   const answerReminder = useAppStore(state => state.answerSupplyReminder);
   if (!isDue) return null;
-
-  function openShoppingList(): void {
-    navigation.navigate('Main', {
-      screen: 'Bag',
-      params: { mode: 'shopping' },
-    });
-  }
 
   async function answerEnough(): Promise<void> {
     if (await answerReminder('enough'))

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { CARD_GAP } from '@/constants/layout';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useOpenBag } from '@/hooks/useOpenBag';
 import { selectProgress, selectStreakCount } from '@/store/selectors';
 
 import { useEasedRatio } from '../hooks/useEasedRatio';
@@ -36,7 +36,7 @@ function BagRing({
 
 export function StatRow(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openChecklist = useOpenBag('checklist');
   const size = useIsCompact() ? 44 : 52;
   const isStacked = useIsStacked();
   const streakCount = useAppStore(selectStreakCount);
@@ -61,15 +61,7 @@ export function StatRow(): ReactElement {
           )}
         </View>
       </Card>
-      <TouchableCard
-        style={cardStyle}
-        onPress={() =>
-          navigation.navigate('Main', {
-            screen: 'Bag',
-            params: { mode: 'checklist' },
-          })
-        }
-      >
+      <TouchableCard style={cardStyle} onPress={openChecklist}>
         <BagRing
           ratio={totalCount > 0 ? checkedCount / totalCount : 0}
           size={size}

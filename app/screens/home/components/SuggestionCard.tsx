@@ -14,6 +14,7 @@ import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useThrottledPress } from '@/hooks/useThrottledPress';
 import { selectHousehold } from '@/store/selectors';
 
 import { CardHeading } from './CardHeading';
@@ -26,6 +27,7 @@ export function SuggestionCard({ item }: { item: BagItem }): ReactElement {
   const household = useAppStore(selectHousehold);
   const setItemChecked = useAppStore(state => state.setItemChecked);
   const { skipItem } = useItemActions(item);
+  const throttlePress = useThrottledPress();
   const { title, reason, guide } = item.text[language];
   const amount = formatQuantity(t, item, household);
 
@@ -65,7 +67,7 @@ export function SuggestionCard({ item }: { item: BagItem }): ReactElement {
         label={t('item.skip')}
         variant="text"
         isSmall
-        onPress={skipItem}
+        onPress={() => throttlePress(skipItem)}
         style={styles.skipButton}
       />
     </Card>

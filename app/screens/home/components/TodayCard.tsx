@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/LinkRow';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useOpenBag } from '@/hooks/useOpenBag';
 
 import { selectDayStatus, selectSuggestedItem } from '../selectors';
 import { CompleteCard } from './CompleteCard';
@@ -12,7 +12,7 @@ import { SuggestionCard } from './SuggestionCard';
 
 export function TodayCard(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openChecklist = useOpenBag('checklist');
   const status = useAppStore(selectDayStatus);
   const item = useAppStore(selectSuggestedItem);
   const refreshTables = useAppStore(state => state.refreshTables);
@@ -27,12 +27,7 @@ export function TodayCard(): ReactElement {
         icon="bag-personal"
         title={t('home.empty.title')}
         description={t('home.empty.description')}
-        onPress={() =>
-          navigation.navigate('Main', {
-            screen: 'Bag',
-            params: { mode: 'checklist' },
-          })
-        }
+        onPress={openChecklist}
       />
     );
   }

@@ -102,7 +102,28 @@ describe('states', () => {
   });
 });
 
+it('asks before it discards a changed date', async () => {
+  await openRecords([ENTRY]);
+  await pressButton(/2–5 Jan/);
+  await pressButton('Clear the last day');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('one-tap entries', () => {
+  it('leaves the new period open on a double tap', async () => {
+    const services = await openRecords([ENTRY]);
+
+    await pressButton('Started today');
+    await pressButton('Ended today');
+
+    expect(
+      getStoredPeriods(services).filter(entry => !entry.endDate)
+    ).toHaveLength(1);
+  });
+
   it('records the first start from the empty state', async () => {
     const services = await openRecords([]);
 

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { RowContent } from '@/components/RowContent';
 import { useAppStore } from '@/contexts/StoreContext';
 import { coversDate, getCycleDay, isPeriodOngoing } from '@/domain/periodEntry';
+import { useThrottledPress } from '@/hooks/useThrottledPress';
 
 import { usePeriodActions } from '../hooks/usePeriodActions';
 import { selectCycleSummary } from '../selectors';
@@ -17,6 +18,7 @@ export function QuickEntryCard(): ReactElement {
   const today = useAppStore(state => state.today);
   const { entries } = useAppStore(selectCycleSummary);
   const { startToday, endToday } = usePeriodActions();
+  const throttlePress = useThrottledPress();
   const [latestEntry] = entries;
 
   if (latestEntry && isPeriodOngoing(latestEntry, today)) {
@@ -32,7 +34,7 @@ export function QuickEntryCard(): ReactElement {
           label={t('records.today.end')}
           icon="check-bold"
           variant="tonal"
-          onPress={() => endToday(latestEntry)}
+          onPress={() => throttlePress(() => endToday(latestEntry))}
         />
       </Card>
     );
@@ -58,7 +60,7 @@ export function QuickEntryCard(): ReactElement {
       <Button
         label={t('records.today.start')}
         icon="water"
-        onPress={startToday}
+        onPress={() => throttlePress(startToday)}
       />
     </Card>
   );
