@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -19,6 +23,7 @@ export function useDiscardGuard(
 ): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
@@ -27,10 +32,11 @@ export function useDiscardGuard(
   usePreventRemove(hasUnsavedInput && !isSaved, ({ data }) =>
     setBlockedAction(data.action)
   );
-  // goBack must follow the render that lifts the guard above.
+  // goBack must follow the render that disables usePreventRemove. If the save
+  // opened another screen, it waits until this one has the focus again.
   useEffect(() => {
-    if (isSaved && navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && isFocused) navigation.goBack();
+  }, [isFocused, isSaved, navigation]);
 
   return {
     leaveAfterSave: () => setIsSaved(true),

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { createProfile } from '@/dev/scenarios/sampleData';
+import { createCheckedStates, createProfile } from '@/dev/scenarios/sampleData';
 import { readStoredTable } from '@/test/createTestStore';
 import {
   advanceTime,
@@ -117,6 +117,24 @@ describe('settings', () => {
     expect(screen.getByTestId('bag-progress')).toHaveTextContent('1 / 36');
   });
 
+  it('closes the form after the celebration that its edit opened', async () => {
+    const itemStates = createCheckedStates(
+      createProfile({ household: ['partner'] }),
+      Infinity,
+      '2027-01-09'
+    );
+    await renderApp({ profile, itemStates });
+    await openTab('More');
+    await pressButton(/^Settings/);
+    await pressButton(/^Household/);
+    await pressRole('checkbox', 'Pets');
+    await pressButton('Save');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
   it('asks before it discards an edited answer', async () => {
     await openSettings();
     await pressButton(/^Name/);
@@ -196,18 +214,29 @@ it('deletes cached exports and orphaned voice files at launch', async () => {
   expect(await services.voiceFileStore.listFileNames()).toEqual([]);
 });
 
-it.each([
+describe.each([
   ['review:2027-01-10', 'Bag check'],
   ['expiry:2027-01-10', 'Expiry dates'],
   ['daily:2027-01-10', 'Pet food'],
-])(
-  'opens the screen of notification %s from a cold start',
-  async (id, heading) => {
+  ['supplies:2027-01-10', 'Pet food'],
+])('a tap on notification %s', (id, heading) => {
+  it('opens its screen from a cold start', async () => {
     const services = createFakeServices();
     services.notifier.simulateTap(id);
 
     await renderApp({ profile }, services);
 
     expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
-  }
-);
+  });
+
+  it('opens its screen while another is open', async () => {
+    const services = await renderApp({ profile });
+    await openTab('More');
+    await pressButton(/^Settings/);
+
+    act(() => services.notifier.simulateTap(id));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+  });
+});
