@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import type { ExportFile } from '@/domain/backup/fileFormat';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import type { AppState } from '@/store/AppState';
 
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { ErrorText } from '../ErrorText';
@@ -18,6 +19,18 @@ interface ImportDialogProps {
   onClose: () => void;
 }
 
+/** Contacts and voices can be saved before onboarding, and an unreadable table may hold rows. */
+function selectHasData({ tables, unreadableTables }: AppState): boolean {
+  const { profile, contacts, voices, periods, itemStates, customItems } =
+    tables;
+  return (
+    profile !== null ||
+    [contacts, voices, periods, itemStates, customItems, unreadableTables].some(
+      rows => rows.length > 0
+    )
+  );
+}
+
 /** Shows what `file` holds, and imports it after confirmation. */
 export function ImportDialog({
   file,
@@ -28,6 +41,7 @@ export function ImportDialog({
   const store = useStoreApi();
   const showResult = useShowReplacementResult();
   const hasProfile = useAppStore(state => state.tables.profile !== null);
+  const hasData = useAppStore(selectHasData);
   const [hasFailed, setHasFailed] = useState(false);
 
   const { isRunning, runTask } = useExclusiveTask(async () => {
@@ -45,13 +59,13 @@ export function ImportDialog({
   return (
     <ConfirmDialog
       title={t('import.confirmTitle')}
-      confirmLabel={t(hasProfile ? 'import.replace' : 'import.restore')}
+      confirmLabel={t(hasData ? 'import.replace' : 'import.restore')}
       isBusy={isRunning}
       onConfirm={runTask}
       onDismiss={() => !isRunning && onClose()}
     >
       {hasFailed && <ErrorText message={t('import.writeFailed')} />}
-      {hasProfile && (
+      {hasData && (
         <Notice icon="alert" tone="accent" text={t('import.replaceWarning')} />
       )}
       <ImportSummary file={file} />

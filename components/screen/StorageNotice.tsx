@@ -13,10 +13,10 @@ import { Button } from '../Button';
 type StorageProblem = 'readFailed' | 'writeFailed' | 'corrupt';
 
 function selectStorageProblem(state: AppState): StorageProblem | null {
+  if (state.hasWriteError) return 'writeFailed';
   // An unreadable profile has a screen of its own.
   if (state.unreadableTables.includes('profile')) return null;
   if (state.unreadableTables.length > 0) return 'readFailed';
-  if (state.hasWriteError) return 'writeFailed';
   return state.hasCorruptData ? 'corrupt' : null;
 }
 

@@ -74,3 +74,15 @@ it('uses the language chosen in Settings', async () => {
     'ペットフード'
   );
 });
+
+it.each(['voices', 'contacts'])(
+  'schedules notifications while %s is unreadable',
+  async name => {
+    const services = createServicesAt();
+    services.storage.unreadableKeys.add(`sonaneko:${name}`);
+
+    await launchAndSync(services);
+
+    expect(services.notifier.scheduledNotifications).toHaveLength(28);
+  }
+);

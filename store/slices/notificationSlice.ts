@@ -1,11 +1,15 @@
 import { formatNotification } from '@/content/formatNotification';
 import { resolveLanguage } from '@/content/i18n';
 import { planNotifications } from '@/domain/notifications';
+import type { TableName } from '@/domain/tables';
 import type { PermissionStatus } from '@/services/PermissionStatus';
 
 import type { SliceContext } from '../AppState';
 import { createTaskQueue } from '../createTaskQueue';
 import { selectRequiredItems } from '../selectors';
+
+/** The tables that no notification depends on. */
+const UNRELATED_TABLE_NAMES: readonly TableName[] = ['contacts', 'voices'];
 
 export interface NotificationSlice {
   /** Null until the permission has been read. */
@@ -38,7 +42,10 @@ export function createNotificationSlice({
 
     const state = get();
     // A plan computed from in-memory defaults would cancel valid notifications.
-    if (state.unreadableTables.length > 0) return;
+    if (
+      state.unreadableTables.some(name => !UNRELATED_TABLE_NAMES.includes(name))
+    )
+      return;
     const planned =
       notificationPermission === 'granted'
         ? planNotifications(

@@ -23,6 +23,8 @@ export interface StorageSlice {
   hasCorruptData: boolean;
   /** Increments when a change is refused because of an unreadable table. */
   refusedChangeCount: number;
+  /** Increments when applyChange sets `completedAllAt` for the first time; a read or an import does not. */
+  firstCompletionCount: number;
   /** Reads the unread tables, advances `today` and retries failed writes. */
   refreshTables(): Promise<void>;
   /**
@@ -129,11 +131,14 @@ export function createStorageSlice({
       set({ refusedChangeCount: get().refusedChangeCount + 1 });
       return false;
     }
+    const { completedAllAt } = get().tables.reviewCycle;
     writer.markDirty(names);
     publishTables(
       { ...get().tables, ...changedTables },
       selectProgress(get()).isComplete
     );
+    if (!completedAllAt && get().tables.reviewCycle.completedAllAt)
+      set({ firstCompletionCount: get().firstCompletionCount + 1 });
     void flushWrites();
     return true;
   }
@@ -161,6 +166,7 @@ export function createStorageSlice({
     hasWriteError: false,
     hasCorruptData: false,
     refusedChangeCount: 0,
+    firstCompletionCount: 0,
     applyChange,
     flushWrites,
     replaceTables,

@@ -9,13 +9,9 @@ export function useCompletionCelebration(): void {
   const store = useStoreApi();
   useEffect(
     () =>
-      store.subscribe(({ tables }, { tables: previousTables }) => {
-        const isFirstCompletion =
-          tables.reviewCycle.completedAllAt &&
-          !previousTables.reviewCycle.completedAllAt;
-        // An import replaces the contacts table too; a change to the bag never does.
-        const isImport = tables.contacts !== previousTables.contacts;
-        if (isFirstCompletion && !isImport) navigation.navigate('Celebration');
+      store.subscribe((state, previousState) => {
+        if (state.firstCompletionCount > previousState.firstCompletionCount)
+          navigation.navigate('Celebration');
       }),
     [navigation, store]
   );

@@ -1,14 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Button } from '@/components/Button';
 import { EmergencyButton } from '@/components/EmergencyButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
+
+import { CallButtons } from './components/CallButtons';
 
 interface ErrorScreenProps {
   cause: 'storage' | 'render';
@@ -21,18 +24,27 @@ export function ErrorScreen({
 }: ErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isEmergencyRoute = useRoute().name === 'Emergency';
   return (
-    <Screen header={<StatusBarInset />} footer={<EmergencyButton />}>
+    <Screen
+      header={<StatusBarInset />}
+      footer={isEmergencyRoute ? <CallButtons /> : <EmergencyButton />}
+    >
       <ScrollContent contentContainerStyle={styles.content}>
         <EmptyState
           title={t(`launch.${cause}.title`)}
-          message={t(`launch.${cause}.message`)}
+          message={t(
+            isEmergencyRoute
+              ? 'launch.render.emergencyMessage'
+              : `launch.${cause}.message`
+          )}
         >
           <Button
             label={t('common.retry')}
             icon="refresh"
             onPress={() => onRetry()}
           />
+          {cause === 'storage' && <RestoreButton />}
           {navigation.canGoBack() && (
             <Button
               label={t('common.back')}

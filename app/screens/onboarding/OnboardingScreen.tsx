@@ -18,7 +18,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useProfileDraft } from '@/hooks/useProfileDraft';
 
 import { QuestionHero } from './components/QuestionHero';
-import { RestoreButton } from './components/RestoreButton';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { StepHeader } from './components/StepHeader';
 
 export function OnboardingScreen(): ReactElement {

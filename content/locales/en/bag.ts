@@ -80,7 +80,6 @@ export const bagEn = {
       backup: {
         title: 'A fresh export',
         description: 'The only backup of your data',
-        action: 'Export my data',
       },
     },
   },

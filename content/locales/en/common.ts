@@ -45,6 +45,7 @@ export const commonEn = {
       title: "This screen didn't open",
       message:
         'Your data is safe. Try again; the Emergency button below still works.',
+      emergencyMessage: 'Try again, or call for help with the buttons below.',
     },
   },
   storage: {

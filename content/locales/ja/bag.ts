@@ -79,7 +79,6 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
       backup: {
         title: 'データの書き出し',
         description: 'ただひとつのバックアップです',
-        action: 'データを書き出す',
       },
     },
   },

@@ -48,6 +48,8 @@ export const commonJa: JapaneseTranslation<typeof commonEn> = {
       title: '画面を開けませんでした',
       message:
         'データは無事です。もう一度お試しください。下の「緊急のとき」はそのまま使えます。',
+      emergencyMessage:
+        'もう一度お試しください。110番・119番へは、下のボタンから電話できます。',
     },
   },
   storage: {

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { createPeriods } from '@/dev/scenarios/recordScenarios';
 import { createCheckedStates, createProfile } from '@/dev/scenarios/sampleData';
 import {
   TODAY,
@@ -39,6 +40,17 @@ describe("today's card", () => {
     );
   });
 
+  it('skips one item on a double tap', async () => {
+    await renderApp({ profile });
+
+    await pressButton("I don't need this");
+    await pressButton("I don't need this");
+
+    expect(screen.getByTestId('daily-item-title')).toHaveTextContent(
+      'Pet ID tag'
+    );
+  });
+
   it('shows a new item on return to the foreground on a later day', async () => {
     const services = await renderApp({ profile });
     await pressButton('Got it');
@@ -53,7 +65,41 @@ describe("today's card", () => {
   });
 });
 
+it('shows the best streak beside 0 after a missed day', async () => {
+  await renderApp({
+    profile,
+    streak: { current: 5, best: 5, lastCompletedDate: '2027-01-08' },
+  });
+
+  expect(screen.getByTestId('streak-count')).toHaveTextContent('0');
+  expect(screen.getByText('best 5')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, []],
+  [0, [{ id: 1, name: 'Mei', phone: '08000000009' }]],
+])('shows %i set-up link with contacts %j', async (linkCount, contacts) => {
+  await renderApp({ profile, contacts });
+
+  expect(
+    screen.queryAllByRole('button', { name: /Check my emergency set-up/ })
+  ).toHaveLength(linkCount);
+});
+
 describe('notices', () => {
+  it('returns to the existing tabs from "View list" on another screen', async () => {
+    await renderApp({ profile, periods: createPeriods('2026-12-14', [28]) });
+    await pressButton('Need more');
+    await pressButton(/Share my progress/);
+
+    await pressButton('View list');
+
+    expect(screen.getByRole('tab', { name: 'Bag' })).toBeSelected();
+    expect(
+      screen.getAllByTestId('tab-bag', { includeHiddenElements: true })
+    ).toHaveLength(1);
+  });
+
   it('leads from an expired item to its row', async () => {
     await renderApp({
       profile,
@@ -97,6 +143,17 @@ describe('review', () => {
     expect(screen.getByText('Next review: 10 Apr 2027')).toBeOnTheScreen();
   });
 
+  it('exports from its last step and keeps the ticks', async () => {
+    const services = await renderApp(DUE_REVIEW);
+    await pressButton('Start the check');
+    await pressRole('checkbox', /Batteries/);
+
+    await pressButton(/^Export/);
+
+    expect(services.fileSharer.calls).toHaveLength(1);
+    expect(screen.getByRole('checkbox', { name: /Batteries/ })).toBeChecked();
+  });
+
   it('does not celebrate a second completion', async () => {
     await renderApp({
       ...DUE_REVIEW,
@@ -105,6 +162,9 @@ describe('review', () => {
 
     await pressButton('Got it');
 
+    expect(
+      screen.getByRole('heading', { name: 'Time for a bag check' })
+    ).toBeOnTheScreen();
     expect(
       screen.queryByRole('heading', { name: 'Your bag is ready!' })
     ).toBeNull();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportRow } from '@/components/backup/ExportRow';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Tag } from '@/components/Tag';
@@ -77,14 +78,13 @@ export function StepDetails({ step }: { step: StepKey }): ReactElement | null {
   const navigation = useNavigation();
   if (step === 'expiry') return <ExpiryDetails />;
   if (step === 'batteries') return <BatteryDetails />;
+  if (step === 'backup') return <ExportRow />;
   if (step === 'season') return null;
 
   const actions = {
     household: () =>
       navigation.navigate('EditAnswer', { question: 'household' }),
     contacts: () => navigation.navigate('Contacts'),
-    backup: () =>
-      navigation.navigate('Main', { screen: 'More' }, { pop: true }),
   };
   return (
     <Button

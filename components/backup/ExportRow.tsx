@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '../Notice';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';

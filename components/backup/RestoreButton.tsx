@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useImport } from '@/components/backup/useImport';
-import { Button } from '@/components/Button';
+import { useImport } from './useImport';
+import { Button } from '../Button';
 
 export function RestoreButton(): ReactElement {
   const { t } = useTranslation();
