@@ -17,6 +17,7 @@ import { ReducedMotionProvider } from '@/contexts/ReducedMotionContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SnackbarProvider } from '@/contexts/SnackbarContext';
 import { StoreContext } from '@/contexts/StoreContext';
+import { WindowProvider } from '@/contexts/WindowContext';
 import type { Services } from '@/services/Services';
 import { createAppStore } from '@/store/createAppStore';
 import { startStoreLifecycle } from '@/store/startStoreLifecycle';
@@ -42,15 +43,17 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <StoreContext value={store}>
         <GestureHandlerRootView style={styles.root}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <PreferencesProvider>
-              <ReducedMotionProvider>
-                <SnackbarProvider>
-                  <ExpiryDialogProvider>
-                    <RootNavigator />
-                  </ExpiryDialogProvider>
-                </SnackbarProvider>
-              </ReducedMotionProvider>
-            </PreferencesProvider>
+            <WindowProvider>
+              <PreferencesProvider>
+                <ReducedMotionProvider>
+                  <SnackbarProvider>
+                    <ExpiryDialogProvider>
+                      <RootNavigator />
+                    </ExpiryDialogProvider>
+                  </SnackbarProvider>
+                </ReducedMotionProvider>
+              </PreferencesProvider>
+            </WindowProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </StoreContext>

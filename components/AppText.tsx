@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -24,12 +24,17 @@ export function AppText({
   return (
     <Text
       style={[
-        TEXT_STYLES[variant],
+        styles[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  centered: { textAlign: 'center' },
+});

@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { CUSTOM_ICON_PATHS, isCustomIcon } from '@/constants/icons';
@@ -19,13 +20,15 @@ export const Icon = memo(function Icon({
   size = 24,
 }: IconProps): ReactElement {
   if (!isCustomIcon(name)) {
+    // App loads the font, so the library's per-icon font check is not needed.
     return (
-      <MaterialCommunityIcons
-        name={name}
-        color={color}
-        size={size}
+      <Text
         aria-hidden
-      />
+        allowFontScaling={false}
+        style={[styles.glyph, { color, fontSize: size }]}
+      >
+        {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+      </Text>
     );
   }
   return (
@@ -40,4 +43,11 @@ export const Icon = memo(function Icon({
       />
     </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  glyph: {
+    fontFamily: MaterialCommunityIcons.getFontFamily(),
+    userSelect: 'none',
+  },
 });

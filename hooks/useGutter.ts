@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
 import { GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
+import { useWindow } from '@/contexts/WindowContext';
 
 /** Returns the horizontal padding that centres the content column. */
 export function useGutter(): number {
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   return Math.max(GUTTER, (width - MAX_CONTENT_WIDTH) / 2);
 }

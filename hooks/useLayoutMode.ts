@@ -1,10 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindow } from '@/contexts/WindowContext';
 
 const COMPACT_WIDTH = 350;
 const STACKED_WIDTH = 260;
 
 function useTextRelativeWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindow();
   return width / fontScale;
 }
 

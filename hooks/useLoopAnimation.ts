@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
 import { useIsMotionReduced } from '@/contexts/ReducedMotionContext';
@@ -10,26 +10,27 @@ import { useIsMotionReduced } from '@/contexts/ReducedMotionContext';
  */
 export function useLoopAnimation(durationMs: number): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
-  const isFocused = useIsFocused();
   const isMotionReduced = useIsMotionReduced();
 
-  useEffect(() => {
-    if (!isFocused || isMotionReduced) return undefined;
-    const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: durationMs,
-        easing: Easing.linear,
-        useNativeDriver: true,
-        isInteraction: false,
-      })
-    );
-    animation.start();
-    return () => {
-      animation.stop();
-      progress.setValue(0);
-    };
-  }, [durationMs, isFocused, isMotionReduced, progress]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isMotionReduced) return undefined;
+      const animation = Animated.loop(
+        Animated.timing(progress, {
+          toValue: 1,
+          duration: durationMs,
+          easing: Easing.linear,
+          useNativeDriver: true,
+          isInteraction: false,
+        })
+      );
+      animation.start();
+      return () => {
+        animation.stop();
+        progress.setValue(0);
+      };
+    }, [durationMs, isMotionReduced, progress])
+  );
 
   return progress;
 }

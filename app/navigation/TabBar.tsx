@@ -1,31 +1,30 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import type { TabParamList } from './routeTypes';
-
-const TABS = {
-  Home: { key: 'home', icon: 'home-variant' },
-  Bag: { key: 'bag', icon: 'bag-personal' },
-  Articles: { key: 'articles', icon: 'book-open-page-variant' },
-  Records: { key: 'records', icon: 'calendar-heart' },
-  More: { key: 'more', icon: 'dots-horizontal-circle' },
-} as const satisfies Record<keyof TabParamList, object>;
+import { TabButton } from './TabButton';
 
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const selectTab = useCallback(
+    (routeName: string, routeKey: string) => {
+      navigation.emit({
+        type: 'tabPress',
+        target: routeKey,
+        canPreventDefault: true,
+      });
+      navigation.navigate(routeName, undefined, { merge: true });
+    },
+    [navigation]
+  );
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,
@@ -33,69 +32,19 @@ export function TabBar({
   };
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
-      {state.routes.map((route, index) => {
-        const { key, icon } = TABS[route.name as keyof TabParamList];
-        const isSelected = index === state.index;
-        const handlePress = (): void => {
-          navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected) navigation.navigate(route.name, route.params);
-        };
-        return (
-          <Touchable
-            key={key}
-            testID={`tab-${key}`}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={handlePress}
-            style={styles.tab}
-          >
-            <View
-              collapsable={false}
-              style={[
-                styles.indicator,
-                isSelected && { backgroundColor: colors.primaryContainer },
-              ]}
-            >
-              <Icon
-                name={isSelected ? icon : `${icon}-outline`}
-                color={isSelected ? colors.primary : colors.onSurfaceVariant}
-              />
-            </View>
-            <AppText
-              variant={isSelected ? 'captionBold' : 'caption'}
-              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {t(`tabs.${key}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          routeName={route.name as keyof TabParamList}
+          routeKey={route.key}
+          isSelected={index === state.index}
+          onPress={selectTab}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
-  tab: {
-    flex: 1,
-    maxWidth: MAX_CONTENT_WIDTH / 5,
-    alignItems: 'center',
-    gap: 1,
-    paddingTop: 8,
-    paddingBottom: 6,
-  },
-  indicator: {
-    width: 56,
-    height: 30,
-    borderRadius: 15,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  label: { fontSize: 12 },
 });

@@ -22,7 +22,7 @@ import { useItemActions } from './useItemActions';
 
 interface ItemDetailsProps {
   item: BagItem;
-  itemState: ItemState | undefined;
+  itemState: Pick<ItemState, 'expiry' | 'note' | 'skipped'>;
 }
 
 export function ItemDetails({
@@ -36,7 +36,7 @@ export function ItemDetails({
   const openExpiryDialog = useOpenExpiryDialog();
   const { skipItem } = useItemActions(item);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const { expiry, note, skipped } = itemState ?? {};
+  const { expiry, note, skipped } = itemState;
 
   return (
     <View style={styles.details}>

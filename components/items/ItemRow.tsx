@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { BagItem } from '@/content/items/bagItems';
@@ -14,13 +15,12 @@ import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { selectHousehold, selectItemStates } from '@/store/selectors';
 
 import { AppText } from '../AppText';
-import { CheckMark } from '../CheckMark';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { ItemBadge } from './ItemBadge';
+import { ItemCheckbox } from './ItemCheckbox';
 import { ItemDetails } from './ItemDetails';
 import { ItemExpiry } from './ItemExpiry';
-import { useItemActions } from './useItemActions';
 
 interface ItemRowProps {
   item: BagItem;
@@ -39,12 +39,17 @@ export const ItemRow = memo(function ItemRow({
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const household = useAppStore(selectHousehold);
-  const itemState = useAppStore(state => selectItemStates(state).get(item.id));
-  const { toggleItem } = useItemActions(item);
+  const itemState = useAppStore(
+    useShallow(state => {
+      const { skipped, expiry, note } =
+        selectItemStates(state).get(item.id) ?? {};
+      return { skipped, expiry, note };
+    })
+  );
   const [isExpanded, setIsExpanded] = useState(false);
 
   const { title, guide } = item.text[language];
-  const { checked = false, skipped = false, expiry, note } = itemState ?? {};
+  const { skipped, expiry, note } = itemState;
   const isRequired = !skipped && isApplicable(item, household);
   const amount = formatQuantity(t, item, household);
 
@@ -52,15 +57,7 @@ export const ItemRow = memo(function ItemRow({
     <View testID={isRepeat ? undefined : `item-row-${item.id}`}>
       <View style={styles.row}>
         {isRequired ? (
-          <Touchable
-            role="checkbox"
-            aria-label={title}
-            aria-checked={checked}
-            onPress={() => toggleItem()}
-            style={styles.checkbox}
-          >
-            <CheckMark isChecked={checked} />
-          </Touchable>
+          <ItemCheckbox item={item} style={styles.checkbox} />
         ) : (
           <View style={styles.checkbox}>
             <Icon name="minus" color={colors.outline} />

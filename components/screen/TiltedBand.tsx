@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useWindow } from '@/contexts/WindowContext';
 import { useGutter } from '@/hooks/useGutter';
 
 const SLOPE = Math.tan((10 * Math.PI) / 180);
@@ -18,7 +19,7 @@ interface TiltedBandProps extends PropsWithChildren {
 
 /** Returns how far the band's tilted edge reaches below its children. */
 export function useWedgeHeight(): number {
-  return Math.min(useWindowDimensions().width * SLOPE, MAX_WEDGE_HEIGHT);
+  return Math.min(useWindow().width * SLOPE, MAX_WEDGE_HEIGHT);
 }
 
 /**
@@ -30,7 +31,7 @@ export function TiltedBand({
   children,
 }: TiltedBandProps): ReactElement {
   const backgroundColor = useAppTheme().colors[color];
-  const { width } = useWindowDimensions();
+  const { width } = useWindow();
   const gutter = useGutter();
   const wedgeHeight = useWedgeHeight();
   return (

@@ -15,6 +15,8 @@ export type ChecklistRow = { key: string; isLast: boolean } & (
   | { type: 'item'; item: BagItem; isRepeat: boolean }
 );
 
+export type CategoryExpansions = Partial<Record<Category, boolean>>;
+
 type Plan = readonly PlanEntry<BagItem>[];
 
 function createItemRows(
@@ -44,13 +46,12 @@ function createTitledRows(
 
 /**
  * Lists "Next up", then the applicable categories, then the others.
- * A category in `toggledCategories` has the opposite of its default state,
- * which is expanded when it is applicable and collapsed otherwise.
+ * Without an entry in `expansions`, a category is expanded if it is applicable.
  */
 export function createChecklistRows(
   plan: Plan,
   nextUpIds: readonly string[],
-  toggledCategories: readonly Category[]
+  expansions: CategoryExpansions
 ): ChecklistRow[] {
   const nextUpItems = plan
     .map(({ item }) => item)
@@ -65,7 +66,7 @@ export function createChecklistRows(
   })
     .sort((a, b) => Number(b.isApplicable) - Number(a.isApplicable))
     .flatMap(({ category, entries, isApplicable }): ChecklistRow[] => {
-      const isExpanded = isApplicable !== toggledCategories.includes(category);
+      const isExpanded = expansions[category] ?? isApplicable;
       const items = isExpanded ? entries.map(({ item }) => item) : [];
       return [
         {

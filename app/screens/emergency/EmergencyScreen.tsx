@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/Deferred';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -37,8 +37,6 @@ export function EmergencyScreen(): ReactElement {
   // The composer, the share sheet and the phone app cover Stop, so each stops the signals.
   const signals = useSignals();
   const { tracker, flow } = useMessaging(signals.stopAll);
-  // The tiles paint first; the cards below them follow in a second render.
-  const areCardsShown = useDeferredValue(true, false);
 
   function startCall(phone: string): void {
     signals.stopAll();
@@ -114,8 +112,10 @@ export function EmergencyScreen(): ReactElement {
             />
           ))}
         </TileRow>
-        {areCardsShown && <LocationCard tracker={tracker} />}
-        {areCardsShown && <EmergencyLinks />}
+        <Deferred>
+          <LocationCard tracker={tracker} />
+          <EmergencyLinks />
+        </Deferred>
       </ScrollContent>
       {dialog}
     </Screen>

@@ -68,6 +68,8 @@ describe('checklist', () => {
     fireEvent.press(getCheckbox('pet-carrier'));
     await advanceTime();
 
+    Object.defineProperty(otherItem, 'text', { value: text });
+
     expect(getText).not.toHaveBeenCalled();
   });
 
@@ -241,14 +243,27 @@ describe('shopping list', () => {
     await openShoppingList();
 
     await pressRole('checkbox', /Sanitary pads/);
+    await advanceTime(600);
     expect(
       screen.queryByRole('checkbox', { name: /Sanitary pads/ })
     ).toBeNull();
 
     await pressButton('Undo');
+    await advanceTime(600);
     expect(
       screen.getByRole('checkbox', { name: /Sanitary pads/ })
     ).toBeOnTheScreen();
+  });
+
+  it('packs one item on a double tap', async () => {
+    await openShoppingList();
+
+    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+      fireEvent.press(screen.getAllByRole('checkbox')[0]);
+      await advanceTime(150);
+    }
+
+    expect(screen.getByText(/^1 of 40 packed/)).toBeOnTheScreen();
   });
 
   it('shares the items by shop, with quantities', async () => {

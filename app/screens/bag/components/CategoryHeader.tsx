@@ -20,14 +20,14 @@ interface CategoryHeaderProps {
   category: Category;
   isApplicable: boolean;
   isExpanded: boolean;
-  onToggle: (category: Category) => void;
+  onExpand: (category: Category, isExpanded: boolean) => void;
 }
 
 export const CategoryHeader = memo(function CategoryHeader({
   category,
   isApplicable,
   isExpanded,
-  onToggle,
+  onExpand,
 }: CategoryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -43,7 +43,7 @@ export const CategoryHeader = memo(function CategoryHeader({
   return (
     <Touchable
       aria-expanded={isExpanded}
-      onPress={() => onToggle(category)}
+      onPress={() => onExpand(category, !isExpanded)}
       style={styles.header}
     >
       <View style={styles.text}>

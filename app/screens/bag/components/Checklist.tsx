@@ -8,6 +8,7 @@ import type { ListRenderItem } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CardSegment } from '@/components/CardSegment';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ItemRow } from '@/components/items/ItemRow';
@@ -27,10 +28,13 @@ import {
 } from '@/store/selectors';
 
 import { createChecklistRows, createSearchRows } from '../checklistRows';
-import type { ChecklistRow } from '../checklistRows';
+import type { CategoryExpansions, ChecklistRow } from '../checklistRows';
 import { useAddItemDialog } from '../hooks/useAddItemDialog';
 import { CategoryHeader } from './CategoryHeader';
 import { ChecklistFooter } from './ChecklistFooter';
+
+/** The "Next up" card. */
+const INITIAL_ROW_COUNT = 6;
 
 function selectNextUpIds(state: AppState): string[] {
   return getNextUpItems(
@@ -46,7 +50,7 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
   const plan = useAppStore(selectPlan);
   const nextUpIds = useFocusSnapshot(selectNextUpIds);
   const [query, setQuery] = useState('');
-  const [toggledCategories, setToggledCategories] = useState<Category[]>([]);
+  const [expansions, setExpansions] = useState<CategoryExpansions>({});
   const searchText = query.trim();
   const { addItemDialog, openAddItemDialog } = useAddItemDialog(searchText);
   const listRef = useRef<FlatList<ChecklistRow>>(null);
@@ -56,17 +60,16 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
     () =>
       searchText
         ? createSearchRows(plan, searchText)
-        : createChecklistRows(plan, nextUpIds, toggledCategories),
-    [nextUpIds, plan, searchText, toggledCategories]
+        : createChecklistRows(plan, nextUpIds, expansions),
+    [nextUpIds, plan, searchText, expansions]
   );
 
-  const toggleCategory = useCallback((category: Category) => {
-    setToggledCategories(categories =>
-      categories.includes(category)
-        ? categories.filter(other => other !== category)
-        : [...categories, category]
-    );
-  }, []);
+  const expandCategory = useCallback(
+    (category: Category, isExpanded: boolean) => {
+      setExpansions(current => ({ ...current, [category]: isExpanded }));
+    },
+    []
+  );
 
   const renderRow: ListRenderItem<ChecklistRow> = useCallback(
     ({ item: row }) => (
@@ -84,12 +87,12 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
             category={row.category}
             isApplicable={row.isApplicable}
             isExpanded={row.isExpanded}
-            onToggle={toggleCategory}
+            onExpand={expandCategory}
           />
         )}
       </CardSegment>
     ),
-    [t, toggleCategory]
+    [t, expandCategory]
   );
 
   return (
@@ -97,6 +100,7 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
       <FlatList
         {...listProps}
         ref={listRef}
+        initialNumToRender={INITIAL_ROW_COUNT}
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={
@@ -133,7 +137,11 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
           </EmptyState>
         }
         ListFooterComponent={
-          searchText ? null : <ChecklistFooter onAddItem={openAddItemDialog} />
+          searchText ? null : (
+            <Deferred>
+              <ChecklistFooter onAddItem={openAddItemDialog} />
+            </Deferred>
+          )
         }
       />
       {addItemDialog}

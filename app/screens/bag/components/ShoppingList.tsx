@@ -9,11 +9,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { useListProps } from '@/components/screen/ScrollContent';
 import { CARD_GAP } from '@/constants/layout';
 import type { BagItem } from '@/content/items/bagItems';
-import { useAppStore } from '@/contexts/StoreContext';
 import type { Shop } from '@/domain/items';
 import { groupByShop } from '@/domain/shoppingList';
-import { selectUncheckedItems } from '@/store/selectors';
 
+import { useListedItems } from '../hooks/useListedItems';
 import { ShopHeader } from './ShopHeader';
 import { ShoppingRow } from './ShoppingRow';
 
@@ -51,8 +50,8 @@ export function ShoppingList({
 }: ShoppingListProps): ReactElement {
   const { t } = useTranslation();
   const listProps = useListProps(true);
-  const uncheckedItems = useAppStore(selectUncheckedItems);
-  const rows = useMemo(() => createRows(uncheckedItems), [uncheckedItems]);
+  const items = useListedItems();
+  const rows = useMemo(() => createRows(items), [items]);
   return (
     <FlatList
       {...listProps}

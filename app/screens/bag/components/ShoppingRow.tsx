@@ -28,6 +28,9 @@ export const ShoppingRow = memo(function ShoppingRow({
   const language = useLanguage();
   const household = useAppStore(selectHousehold);
   const note = useAppStore(state => selectItemStates(state).get(item.id)?.note);
+  const isChecked = useAppStore(
+    state => selectItemStates(state).get(item.id)?.checked ?? false
+  );
   const { toggleItem } = useItemActions(item);
   const quantity = formatQuantity(t, item, household);
   return (
@@ -35,11 +38,12 @@ export const ShoppingRow = memo(function ShoppingRow({
       <Touchable
         testID={`item-row-${item.id}`}
         role="checkbox"
-        aria-checked={false}
+        aria-checked={isChecked}
+        disabled={isChecked}
         onPress={() => toggleItem({ hasUndo: true })}
         style={styles.row}
       >
-        <CheckMark isChecked={false} />
+        <CheckMark isChecked={isChecked} />
         <View style={styles.text}>
           <AppText variant="rowTitle">{item.text[language].title}</AppText>
           {note ? (
