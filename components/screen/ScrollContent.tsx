@@ -6,8 +6,15 @@ import { CARD_GAP, GUTTER } from '@/constants/layout';
 import { useGutter } from '@/hooks/useGutter';
 
 const FAB_CLEARANCE = 96;
-/** Small batches keep each render short, so that taps are handled between them. */
-const LIST_BATCHING = { initialNumToRender: 9, maxToRenderPerBatch: 5 };
+/**
+ * Small batches keep each render short, so that taps are handled between them.
+ * windowSize bounds the mounted rows to 5 screens on either side.
+ */
+const LIST_BATCHING = {
+  initialNumToRender: 6,
+  maxToRenderPerBatch: 4,
+  windowSize: 11,
+};
 
 function useScrollProps(hasFab = false): ScrollViewProps {
   const gutter = useGutter();

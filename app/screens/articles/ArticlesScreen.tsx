@@ -23,8 +23,8 @@ import { RecommendationCard } from './components/RecommendationCard';
 import { TopicFilter } from './components/TopicFilter';
 import type { TopicSelection } from './components/TopicFilter';
 
-/** The cards that fit below the header on the tallest phone. */
-const INITIAL_CARD_COUNT = 5;
+/** The cards that fit below the header on a typical phone. */
+const INITIAL_CARD_COUNT = 3;
 
 const renderMatch: ListRenderItem<ArticleMatch> = ({ item }) => (
   <ArticleCard {...item} />

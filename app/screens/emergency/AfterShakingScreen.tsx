@@ -9,6 +9,7 @@ import { TiltedBand } from '@/components/screen/TiltedBand';
 import { AFTER_SHAKING_STEPS } from '@/content/afterShakingSteps';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useDeferredSlice } from '@/hooks/useDeferredSlice';
 
 import { EmergencyHeader } from './components/EmergencyHeader';
 import { LargeButton } from './components/LargeButton';
@@ -18,6 +19,7 @@ import { TsunamiWarning } from './components/TsunamiWarning';
 export function AfterShakingScreen(): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
+  const steps = useDeferredSlice(AFTER_SHAKING_STEPS, 4);
   const checkedSteps = useAppStore(state => state.checkedSteps);
   const setCheckedSteps = useAppStore(state => state.setCheckedSteps);
 
@@ -51,7 +53,7 @@ export function AfterShakingScreen(): ReactElement {
       <ScrollContent>
         <TiltedBand color="emergencyHeader" />
         <ListCard>
-          {AFTER_SHAKING_STEPS.map((step, index) => (
+          {steps.map((step, index) => (
             <StepRow key={step} step={step} index={index} />
           ))}
         </ListCard>

@@ -76,7 +76,7 @@ export function HelplinesScreen(): ReactElement {
     >
       <FlatList
         {...listProps}
-        initialNumToRender={2}
+        initialNumToRender={1}
         data={TOPICS}
         keyExtractor={topic => topic}
         renderItem={renderTopic}

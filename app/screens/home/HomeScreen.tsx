@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Deferred } from '@/components/Deferred';
 import { EmergencyButton } from '@/components/EmergencyButton';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -31,7 +32,9 @@ export function HomeScreen(): ReactElement {
         {isBagReadable && <StatRow />}
         <PeriodBanner />
         <DueNotices />
-        <Shortcuts />
+        <Deferred>
+          <Shortcuts />
+        </Deferred>
       </ScrollContent>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
 import { MascotHero } from '@/components/mascot/MascotHero';
@@ -39,20 +40,26 @@ export function AboutScreen(): ReactElement {
           <AppText>{t('about.privacy.storage')}</AppText>
           <AppText>{t('about.privacy.sharing')}</AppText>
         </Card>
-        <SectionTitle title={t('about.permissionSection')} />
-        <PermissionList />
-        <SectionTitle title={t('about.contentSection')} />
-        <ListCard>
-          <LinkRow
-            icon="book-open-variant"
-            title={t('about.sources.title')}
-            description={t('about.sources.description')}
-            onPress={() => navigation.navigate('Sources')}
+        <Deferred>
+          <SectionTitle title={t('about.permissionSection')} />
+          <PermissionList />
+          <SectionTitle title={t('about.contentSection')} />
+          <ListCard>
+            <LinkRow
+              icon="book-open-variant"
+              title={t('about.sources.title')}
+              description={t('about.sources.description')}
+              onPress={() => navigation.navigate('Sources')}
+            />
+          </ListCard>
+          <Notice
+            icon="stethoscope"
+            tone="accent"
+            text={t('about.notMedical')}
           />
-        </ListCard>
-        <Notice icon="stethoscope" tone="accent" text={t('about.notMedical')} />
-        <SectionTitle title={t('about.creditSection')} />
-        <CreditList />
+          <SectionTitle title={t('about.creditSection')} />
+          <CreditList />
+        </Deferred>
       </ScrollContent>
     </Screen>
   );

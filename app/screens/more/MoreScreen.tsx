@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '@/components/Deferred';
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
 import { BandHeader } from '@/components/screen/BandHeader';
@@ -69,28 +70,30 @@ export function MoreScreen(): ReactElement {
             />
           ))}
         </ListCard>
-        <SectionTitle title={t('more.dataSection')} />
-        <ListCard>
-          <ExportRow />
-          <ImportRow />
-          <DeleteProfileRow />
-        </ListCard>
-        <SectionTitle title={t('more.appSection')} />
-        <ListCard>
-          <LinkRow
-            icon="hand-heart"
-            iconTone="rose"
-            title={t('donations.title')}
-            description={t('donations.description')}
-            onPress={() => navigation.navigate('Donations')}
-          />
-          <LinkRow
-            icon="information"
-            title={t('about.title')}
-            description={t('about.description')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListCard>
+        <Deferred>
+          <SectionTitle title={t('more.dataSection')} />
+          <ListCard>
+            <ExportRow />
+            <ImportRow />
+            <DeleteProfileRow />
+          </ListCard>
+          <SectionTitle title={t('more.appSection')} />
+          <ListCard>
+            <LinkRow
+              icon="hand-heart"
+              iconTone="rose"
+              title={t('donations.title')}
+              description={t('donations.description')}
+              onPress={() => navigation.navigate('Donations')}
+            />
+            <LinkRow
+              icon="information"
+              title={t('about.title')}
+              description={t('about.description')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListCard>
+        </Deferred>
       </ScrollContent>
     </Screen>
   );

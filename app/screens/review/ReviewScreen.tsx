@@ -13,6 +13,7 @@ import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { getReviewDate } from '@/domain/review';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useDeferredSlice } from '@/hooks/useDeferredSlice';
 
 import { ReviewStep } from './components/ReviewStep';
 import { StepDetails } from './components/StepDetails';
@@ -29,6 +30,7 @@ export function ReviewScreen(): ReactElement {
   const [doneSteps, setDoneSteps] = useState<Partial<Record<StepKey, boolean>>>(
     {}
   );
+  const steps = useDeferredSlice(REVIEW_STEPS, 1);
   const doneCount = REVIEW_STEPS.filter(({ key }) => doneSteps[key]).length;
 
   async function finishReview(): Promise<void> {
@@ -66,7 +68,7 @@ export function ReviewScreen(): ReactElement {
     >
       <ScrollContent>
         <TiltedBand />
-        {REVIEW_STEPS.map(({ key, icon, tone }) => (
+        {steps.map(({ key, icon, tone }) => (
           <ReviewStep
             key={key}
             icon={icon}

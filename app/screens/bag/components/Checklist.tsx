@@ -33,9 +33,6 @@ import { useAddItemDialog } from '../hooks/useAddItemDialog';
 import { CategoryHeader } from './CategoryHeader';
 import { ChecklistFooter } from './ChecklistFooter';
 
-/** The "Next up" card. */
-const INITIAL_ROW_COUNT = 6;
-
 function selectNextUpIds(state: AppState): string[] {
   return getNextUpItems(
     selectRequiredItems(state),
@@ -100,7 +97,6 @@ export function Checklist({ header }: { header: ReactElement }): ReactElement {
       <FlatList
         {...listProps}
         ref={listRef}
-        initialNumToRender={INITIAL_ROW_COUNT}
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={

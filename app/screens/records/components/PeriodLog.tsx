@@ -15,9 +15,7 @@ import { Overview } from './Overview';
 import { PeriodRow } from './PeriodRow';
 
 /** The rows that fit below the cards on a typical phone; more follow in batches. */
-const INITIAL_ROW_COUNT = 4;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 9;
+const INITIAL_ROW_COUNT = 3;
 const MIN_SCALE_DAYS = 32;
 
 interface PeriodLogProps {
@@ -39,7 +37,6 @@ export const PeriodLog = memo(function PeriodLog({
     <FlatList
       {...listProps}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
       data={entries}
       keyExtractor={entry => String(entry.id)}
       ListHeaderComponent={
