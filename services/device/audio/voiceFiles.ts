@@ -1,15 +1,23 @@
-import * as fs from '@dr.pogodin/react-native-fs';
 import { TurboModuleRegistry } from 'react-native';
 
 import type { VoiceFileStore } from '../../VoiceFileStore';
 
-/** Never store the result: iOS moves the document directory on an update. */
-function getDirectoryPath(): string {
-  // Every function below calls this before its first use of `fs`, whose
-  // deferred import is a fatal error without the native module.
+type FileSystem = typeof import('@dr.pogodin/react-native-fs');
+
+/**
+ * The package throws at import without its native module. Metro reports that as
+ * fatal, and evaluates a namespace import at launch despite inlineRequires.
+ */
+function loadFileSystem(): FileSystem {
   if (!TurboModuleRegistry.get('ReactNativeFs'))
     throw new Error('The ReactNativeFs native module is not linked');
-  return `${fs.DocumentDirectoryPath}/voices`;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the import must follow the check above
+  return require('@dr.pogodin/react-native-fs');
+}
+
+/** Never store the result: iOS moves the document directory on an update. */
+function getDirectoryPath(): string {
+  return `${loadFileSystem().DocumentDirectoryPath}/voices`;
 }
 
 function getFilePath(fileName: string): string {
@@ -17,6 +25,7 @@ function getFilePath(fileName: string): string {
 }
 
 async function deletePath(path: string): Promise<void> {
+  const fs = loadFileSystem();
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
@@ -26,7 +35,9 @@ async function createFile(
 ): Promise<string> {
   const fileName = `${Date.now()}-${Math.random().toString(36).slice(2)}.m4a`;
   const path = getFilePath(fileName);
-  await fs.mkdir(getDirectoryPath(), { NSURLIsExcludedFromBackupKey: true });
+  await loadFileSystem().mkdir(getDirectoryPath(), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
   try {
     await writePath(path);
   } catch (error) {
@@ -46,6 +57,7 @@ export async function getVoiceFileUri(
   fileName: string
 ): Promise<string | null> {
   const path = getFilePath(fileName);
+  const fs = loadFileSystem();
   return (await fs.exists(path)) ? `file://${encodeURI(path)}` : null;
 }
 
@@ -58,6 +70,7 @@ export function moveRecordedFile(
   minByteCount: number
 ): Promise<string> {
   return createFile(async path => {
+    const fs = loadFileSystem();
     await fs.moveFile(toPath(uri), path);
     const { size } = await fs.stat(path);
     if (size < minByteCount)
@@ -71,14 +84,13 @@ export function deleteRecordedFile(uri: string): Promise<void> {
 
 export const deviceVoiceFileStore: VoiceFileStore = {
   listFileNames: async () => {
+    const fs = loadFileSystem();
     const path = getDirectoryPath();
     return (await fs.exists(path)) ? fs.readdir(path) : [];
   },
-  readBase64: async fileName => {
-    const path = getFilePath(fileName);
-    return fs.readFile(path, 'base64');
-  },
+  readBase64: async fileName =>
+    loadFileSystem().readFile(getFilePath(fileName), 'base64'),
   writeBase64: audioBase64 =>
-    createFile(path => fs.writeFile(path, audioBase64, 'base64')),
+    createFile(path => loadFileSystem().writeFile(path, audioBase64, 'base64')),
   deleteFile: async fileName => deletePath(getFilePath(fileName)),
 };
