@@ -15,7 +15,7 @@ beforeEach(() => {
 
 async function startAlarm() {
   const result = services.alarm.start();
-  await advanceTime(200);
+  await advanceTime(600);
   return result;
 }
 
@@ -39,6 +39,12 @@ it('raises the media volume', async () => {
   expect(services.system.volume).toBe(1);
 });
 
+it('reports a volume that is already full as raised', async () => {
+  services.system.volume = 1;
+
+  expect(await startAlarm()).toEqual({ isVolumeRaised: true });
+});
+
 it('restores the volume and frees every resource on stop', async () => {
   await startAlarm();
 
@@ -46,6 +52,7 @@ it('restores the volume and frees every resource on stop', async () => {
 
   expect(services.system.volume).toBe(0.25);
   expect(audioState.players).toEqual([]);
+  expect(services.system.listeners.size).toBe(0);
   expect(jest.getTimerCount()).toBe(0);
 });
 
@@ -66,7 +73,7 @@ it.each([0, 1, 2, 3, 4, 5, 6])(
     for (let index = 0; index < microtaskCount; index += 1) await null;
 
     await services.alarm.stop();
-    await advanceTime(200);
+    await advanceTime(600);
 
     expect(audioState.players).toEqual([]);
     expect(services.system.volume).toBe(0.25);
@@ -76,7 +83,7 @@ it.each([0, 1, 2, 3, 4, 5, 6])(
 it.each([
   ['is not linked', () => (NativeModules.VolumeManager = undefined)],
   ['rejects', () => volumeManager.getVolume.mockRejectedValue(new Error())],
-  ['has no effect', () => volumeManager.setVolume.mockResolvedValue()],
+  ['has no effect', () => (services.system.isVolumeFixed = true)],
 ])('still plays when the volume module %s', async (_, breakModule) => {
   breakModule();
 

@@ -1,4 +1,9 @@
-import { AppState, NativeModules, TurboModuleRegistry } from 'react-native';
+import {
+  AppState,
+  NativeModules,
+  Platform,
+  TurboModuleRegistry,
+} from 'react-native';
 
 import { createDeviceAudioServices } from '../createDeviceAudioServices';
 import { resetAudioState } from './mockExpoAudio';
@@ -9,6 +14,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
   jest.requireActual('./mockFileSystem')
 );
 jest.mock('react-native-volume-manager', () => ({
+  addVolumeListener: jest.fn(),
   getVolume: jest.fn(),
   setVolume: jest.fn(),
 }));
@@ -20,19 +26,35 @@ export const advanceTime = (durationMs = 0) =>
 
 afterEach(() => jest.useRealTimers());
 
+/** Returns the system state. On iOS, getVolume reads the module's own slider. */
+function setUpVolumeManager() {
+  const system = { volume: 0.25, isVolumeFixed: false, listeners: new Set() };
+  let sliderValue;
+  NativeModules.VolumeManager = {};
+  NativeModules.VolumeManagerSilentListener = {};
+  volumeManager.addVolumeListener.mockImplementation(listener => {
+    system.listeners.add(listener);
+    return { remove: () => system.listeners.delete(listener) };
+  });
+  volumeManager.getVolume.mockImplementation(async () => ({
+    volume: sliderValue ?? system.volume,
+  }));
+  volumeManager.setVolume.mockImplementation(async volume => {
+    if (Platform.OS === 'ios') sliderValue = volume;
+    if (system.isVolumeFixed || volume === system.volume) return;
+    system.volume = volume;
+    system.listeners.forEach(listener => listener({ volume }));
+  });
+  return system;
+}
+
 /** Returns the device adapters on mocked native modules, under fake timers. */
 export function setUpAudioServices() {
   jest.useFakeTimers();
   resetAudioState();
   resetFileSystem();
 
-  const system = { volume: 0.25 };
-  NativeModules.VolumeManager = {};
-  NativeModules.VolumeManagerSilentListener = {};
-  volumeManager.getVolume.mockImplementation(async () => ({ ...system }));
-  volumeManager.setVolume.mockImplementation(async volume => {
-    system.volume = volume;
-  });
+  const system = setUpVolumeManager();
   jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue({});
 
   const logger = { logError: jest.fn() };
