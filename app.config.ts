@@ -123,7 +123,14 @@ const config: ExpoConfig = {
         motionUsagePermission: usageDescriptions.NSMotionUsageDescription,
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    [
+      'expo-localization',
+      {
+        supportedLocales: Object.keys(locales),
+        // Nothing subscribes to locale changes, so the activity must restart.
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

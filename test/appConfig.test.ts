@@ -112,6 +112,13 @@ describe('without APP_VARIANT', () => {
     expect(release.application.$['android:allowBackup']).toBe('false');
   });
 
+  it('restarts the Android activity after a locale change', () => {
+    const [{ $: attributes }] = release.application.activity;
+
+    expect(attributes['android:configChanges']).toContain('uiMode');
+    expect(attributes['android:configChanges']).not.toContain('locale');
+  });
+
   it('has no push or iCloud entitlement', () => {
     expect(release.ios.entitlements).toEqual({});
   });
