@@ -10,7 +10,7 @@ const FAMILY = {
 
 it.each([
   ['portable-toilets', { bagCount: 60, homeCount: 140 }],
-  ['baby-diapers', { bagCount: 20, homeCount: 60 }],
+  ['baby-diapers', { bagCount: 20, homeCount: 140 }],
   ['pet-id-tag', { bagCount: 3, homeCount: null }],
   ['sanitary-pads', { bagCount: 30, homeCount: null }],
 ])('computes %s for a family of four with three pets', (itemId, expected) => {

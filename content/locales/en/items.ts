@@ -47,7 +47,7 @@ export const itemsEn = {
   },
   item: {
     packAmount: 'Pack {{amount}}',
-    locations: { bag: 'In the bag', home: 'At home' },
+    locations: { bag: 'In the bag', home: 'At home, for a week' },
     publicGuide: 'From public guidance',
     ownGuide: "Sonaneko's own guide",
     notApplicable: 'Not applicable',

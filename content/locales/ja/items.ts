@@ -41,7 +41,7 @@ export const itemsJa: JapaneseTranslation<typeof itemsEn> = {
   },
   item: {
     packAmount: 'バッグに{{amount}}',
-    locations: { bag: 'バッグに', home: '家の備蓄に' },
+    locations: { bag: 'バッグに', home: '家に1週間分' },
     publicGuide: '公的な目安から計算',
     ownGuide: 'そなねこ独自の目安',
     notApplicable: '対象外',

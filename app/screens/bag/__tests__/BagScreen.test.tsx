@@ -91,7 +91,7 @@ describe('checklist', () => {
     expect(
       screen.getByRole('button', { name: /Drinking water/ })
     ).toBeExpanded();
-    expect(screen.getByText('18 L')).toBeOnTheScreen();
+    expect(screen.getByText('42 L')).toBeOnTheScreen();
   });
 
   it('finds a kanji title by its reading', async () => {
