@@ -4,6 +4,8 @@ export interface Notifier {
   /** Replaces the pending notification that has the same `id`. */
   schedule(id: string, date: Date, title: string, body: string): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes the delivered notifications from the system tray. */
+  dismissDelivered(): Promise<void>;
   getScheduledIds(): Promise<string[]>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;

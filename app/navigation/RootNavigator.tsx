@@ -25,6 +25,9 @@ const SCREENS: ScreenLoaders<RootStackParamList> = {
   ...EMERGENCY_SCREENS,
   ...MORE_SCREENS,
 };
+// From iOS 26 a swipe anywhere goes back by default, which would stop the alarm
+// and compete with stroking the mascot. The edge swipe remains.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const ROUTE_NAMES = Object.keys(SCREENS) as (keyof RootStackParamList)[];
 
 export function RootNavigator(): ReactElement {
@@ -43,7 +46,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenBoundary}
       >
         {ROUTE_NAMES.map(name => (

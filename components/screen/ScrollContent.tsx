@@ -10,10 +10,12 @@ const FAB_CLEARANCE = 96;
  * Small batches keep each render short, so that taps are handled between them.
  * windowSize bounds the mounted rows to 5 screens on either side.
  */
-const LIST_BATCHING = {
+const LIST_PROPS = {
   initialNumToRender: 6,
   maxToRenderPerBatch: 4,
   windowSize: 11,
+  // On Android, detaching a clipped row dismisses the dialog that it renders.
+  removeClippedSubviews: false,
 };
 
 function useScrollProps(hasFab = false): ScrollViewProps {
@@ -30,8 +32,8 @@ function useScrollProps(hasFab = false): ScrollViewProps {
 /** Returns the props for a screen's FlatList or SectionList. */
 export function useListProps(
   hasFab = false
-): ScrollViewProps & typeof LIST_BATCHING {
-  return { ...useScrollProps(hasFab), ...LIST_BATCHING };
+): ScrollViewProps & typeof LIST_PROPS {
+  return { ...useScrollProps(hasFab), ...LIST_PROPS };
 }
 
 /** A scrolling column of cards, centred on a tablet. */

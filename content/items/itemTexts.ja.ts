@@ -257,7 +257,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'care-food': {
     title: '介護食',
-    guide: '1日3食、家には2週間分',
+    guide: '1日3食。特別な食事は家に2週間分',
     reason:
       '配られる食事は、かんだり飲みこんだりしにくいことがあります。食べ慣れたやわらかい食品と、とろみ剤を。',
     keywords: 'かいごしょく おかゆ とろみ',

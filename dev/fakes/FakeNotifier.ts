@@ -10,6 +10,7 @@ interface ScheduledNotification {
 
 export class FakeNotifier implements Notifier {
   scheduledNotifications: ScheduledNotification[] = [];
+  deliveredIds: string[] = [];
   permission: PermissionStatus = 'granted';
   isScheduleFailing = false;
   private tapListener: ((id: string) => void) | null = null;
@@ -31,6 +32,10 @@ export class FakeNotifier implements Notifier {
     this.scheduledNotifications = this.scheduledNotifications.filter(
       other => other.id !== id
     );
+  }
+
+  async dismissDelivered(): Promise<void> {
+    this.deliveredIds = [];
   }
 
   async getScheduledIds(): Promise<string[]> {

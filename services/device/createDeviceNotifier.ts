@@ -50,6 +50,7 @@ export function createDeviceNotifier(localeProvider: LocaleProvider): Notifier {
       });
     },
     cancel: id => Notifications.cancelScheduledNotificationAsync(id),
+    dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
     getScheduledIds: async () => {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(request => request.identifier);
