@@ -25,6 +25,10 @@ describe('items', () => {
     expect(countUniqueIds(BUNDLED_ITEMS)).toBe(51);
   });
 
+  it('gives each item its own icon', () => {
+    expect(new Set(BUNDLED_ITEMS.map(item => item.icon)).size).toBe(51);
+  });
+
   it('uses each of the 8 categories', () => {
     expect(CATEGORIES).toHaveLength(8);
     expect(new Set(BUNDLED_ITEMS.map(item => item.category))).toEqual(

@@ -9,7 +9,7 @@ it.each(Object.entries(HELPLINE_TOPICS))(
   }
 );
 
-it('holds only numbers that an official page confirms', () => {
+it('matches the expected list of phone numbers', () => {
   expect(
     Object.values(HELPLINES)
       .map(({ phone }) => phone)

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { applyScenario } from '@/dev/scenarios/applyScenario';
 import { createProfile } from '@/dev/scenarios/sampleData';
+import { getTableKey } from '@/store/persistence/storageKeys';
 import { readStoredTable } from '@/test/createTestStore';
 import {
   advanceTime,
@@ -68,4 +71,19 @@ it('adds one custom item on a double tap of Save', async () => {
   await advanceTime();
 
   expect(readStoredTable(services, 'customItems')).toHaveLength(1);
+});
+
+it('names the limit when a re-read finds the custom items full', async () => {
+  const services = createFakeServices();
+  applyScenario('many-items', services);
+  services.storage.unreadableKeys.add(getTableKey('customItems'));
+  await renderApp({}, services);
+  await openTab('Bag');
+  await typeText('Search my bag', 'Teddy');
+  await pressButton('Add it as my own item');
+  services.storage.unreadableKeys.clear();
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/up to 100 items/)).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { BREATH_DURATIONS_MS } from '@/content/comfort/createClips';
 import { createProfile } from '@/dev/scenarios/sampleData';
 import {
   advanceTime,
@@ -53,6 +55,26 @@ it('neither restarts nor stacks clips under continued stroking', async () => {
   expect(haptics.playCount).toBeGreaterThan(2);
   expect(clipPlayer.calls).toHaveLength(1);
   expectCaption('And gently let it go.');
+});
+
+it('grows the disc on the breath in and shrinks it on the breath out', async () => {
+  await openComfort();
+  // The native driver does not update styles under Jest, so the test reads the animation's target.
+  const timing = jest.spyOn(Animated, 'timing');
+
+  await pressButton('Stroke Yoru');
+  expect(timing).toHaveBeenCalledWith(
+    expect.anything(),
+    expect.objectContaining({ toValue: 1, duration: BREATH_DURATIONS_MS.in })
+  );
+  timing.mockClear();
+  await advanceTime(BREATH_DURATIONS_MS.in);
+
+  expect(timing).toHaveBeenCalledWith(
+    expect.anything(),
+    expect.objectContaining({ toValue: 0, duration: BREATH_DURATIONS_MS.out })
+  );
+  timing.mockRestore();
 });
 
 it('counts in time with the song, then plays the next clip', async () => {
