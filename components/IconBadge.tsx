@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone, ToneName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTone } from '@/hooks/useTone';
 
 import { Icon } from './Icon';
 
@@ -18,9 +18,7 @@ export function IconBadge({
   tone = 'primary',
   size = 44,
 }: IconBadgeProps): ReactElement {
-  const { tones } = useAppTheme();
-  const { container, foreground } =
-    typeof tone === 'string' ? tones[tone] : tone;
+  const { container, foreground } = useTone(tone);
   return (
     <View
       style={[

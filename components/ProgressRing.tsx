@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { ColorName } from '@/constants/colors';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 interface ProgressRingProps extends PropsWithChildren {
@@ -10,14 +9,12 @@ interface ProgressRingProps extends PropsWithChildren {
   ratio: number;
   size: number;
   strokeWidth?: number;
-  color?: ColorName;
 }
 
 export function ProgressRing({
   ratio,
   size,
   strokeWidth = 6,
-  color = 'primary',
   children,
 }: ProgressRingProps): ReactElement {
   const { colors } = useAppTheme();
@@ -38,7 +35,7 @@ export function ProgressRing({
         {ratio > 0 && (
           <Circle
             {...circle}
-            stroke={colors[color]}
+            stroke={colors.primary}
             strokeLinecap="round"
             strokeDasharray={[circumference * ratio, circumference]}
             transform={`rotate(-90 ${center} ${center})`}

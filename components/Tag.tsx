@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone, ToneName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTone } from '@/hooks/useTone';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -22,9 +22,7 @@ export function Tag({
   tone = 'primary',
   testID,
 }: TagProps): ReactElement {
-  const { tones } = useAppTheme();
-  const { container, foreground } =
-    typeof tone === 'string' ? tones[tone] : tone;
+  const { container, foreground } = useTone(tone);
   return (
     <View testID={testID} style={[styles.tag, { backgroundColor: container }]}>
       {icon && <Icon name={icon} color={foreground} size={15} />}

@@ -9,7 +9,7 @@ import { PALETTES, TONES } from './colors';
 import type { Palette, Tone, ToneName } from './colors';
 import { FONT_FAMILIES } from './typography';
 
-export type ColorScheme = keyof typeof PALETTES;
+type ColorScheme = keyof typeof PALETTES;
 
 export interface AppTheme extends MD3Theme {
   colors: MD3Theme['colors'] & Palette;

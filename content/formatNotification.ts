@@ -4,7 +4,7 @@ import type { Language } from '@/domain/tables';
 import { I18N_INSTANCES } from './i18n';
 import type { BagItem } from './items/bagItems';
 
-export interface NotificationText {
+interface NotificationText {
   title: string;
   body: string;
 }

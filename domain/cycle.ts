@@ -1,4 +1,4 @@
-import { addLocalDays, getElapsedDays } from './dates';
+import { addLocalDays, compareLocalDates, getElapsedDays } from './dates';
 import type { LocalDate } from './dates';
 import { isPregnant } from './household';
 import type { PeriodEntry, Profile, Tables } from './tables';
@@ -20,7 +20,7 @@ export interface CycleForecast {
   windowEnd: LocalDate;
 }
 
-export interface CycleSummary {
+interface CycleSummary {
   /** Newest first. */
   entries: PeriodEntry[];
   /** The lengths of the last six valid cycles, newest first. */
@@ -32,7 +32,7 @@ export interface CycleSummary {
   forecast: CycleForecast | null;
 }
 
-export interface Cycle {
+interface Cycle {
   lengthDays: number;
   /** False when `lengthDays` is outside the range that is averaged. */
   isValid: boolean;
@@ -90,9 +90,8 @@ export function summarizeCycles(
   periods: readonly PeriodEntry[],
   today: LocalDate
 ): CycleSummary {
-  const entries = [...periods].sort(
-    (a, b) =>
-      Number(a.startDate < b.startDate) - Number(a.startDate > b.startDate)
+  const entries = [...periods].sort((a, b) =>
+    compareLocalDates(b.startDate, a.startDate)
   );
   const recentLengths = getRecentLengths(entries);
   const outlierThresholdDays =
@@ -105,13 +104,17 @@ export function summarizeCycles(
   if (!latestEntry || recentLengths.length === 0)
     return { ...summary, averageDays: null, forecast: null };
 
-  const typicalDays = getRoundedMean(
+  const meanDaysWithoutOutliers = getRoundedMean(
     recentLengths.filter(length => length <= outlierThresholdDays)
   );
   return {
     ...summary,
     averageDays: getRoundedMean(recentLengths),
-    forecast: createForecast(latestEntry.startDate, typicalDays, today),
+    forecast: createForecast(
+      latestEntry.startDate,
+      meanDaysWithoutOutliers,
+      today
+    ),
   };
 }
 

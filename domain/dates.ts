@@ -47,3 +47,8 @@ export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
 export function getElapsedDays(from: LocalDate, to: LocalDate): number {
   return differenceInCalendarDays(toDate(to), toDate(from));
 }
+
+/** An ascending comparator for Array.prototype.sort. */
+export function compareLocalDates(first: LocalDate, second: LocalDate): number {
+  return Number(first > second) - Number(first < second);
+}

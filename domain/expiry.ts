@@ -1,14 +1,19 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { getElapsedDays, toDate, toLocalDate } from './dates';
+import {
+  compareLocalDates,
+  getElapsedDays,
+  toDate,
+  toLocalDate,
+} from './dates';
 import type { LocalDate } from './dates';
 import type { ItemStateMap, PlanItem } from './items';
 
 export const EXPIRY_WARNING_DAYS = 30;
 
-export type ExpiryStatus = 'valid' | 'expiring' | 'expired';
+type ExpiryStatus = 'valid' | 'expiring' | 'expired';
 
-export interface DatedItem<Item extends PlanItem = PlanItem> {
+interface DatedItem<Item extends PlanItem = PlanItem> {
   item: Item;
   expiry: LocalDate;
 }
@@ -34,7 +39,7 @@ export function getDatedItems<Item extends PlanItem>(
       const expiry = states.get(item.id)?.expiry;
       return expiry ? [{ item, expiry }] : [];
     })
-    .sort((a, b) => Number(a.expiry > b.expiry) - Number(a.expiry < b.expiry));
+    .sort((a, b) => compareLocalDates(a.expiry, b.expiry));
 }
 
 /**

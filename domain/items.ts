@@ -40,6 +40,8 @@ export interface PlanItem {
 
 export type ItemStateMap = ReadonlyMap<string, ItemState>;
 
+export const UNCHECKED_FIELDS = { checked: false, checkedAt: null } as const;
+
 export function createItemStateMap(states: readonly ItemState[]): ItemStateMap {
   return new Map(states.map(state => [state.itemId, state]));
 }

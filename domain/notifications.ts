@@ -1,5 +1,5 @@
 import { getUnansweredForecast } from './cycle';
-import { addLocalDays, toDate, toLocalDate } from './dates';
+import { addLocalDays, compareLocalDates, toDate, toLocalDate } from './dates';
 import type { LocalDate } from './dates';
 import { EXPIRY_WARNING_DAYS, getDatedItems } from './expiry';
 import { createItemStateMap } from './items';
@@ -14,7 +14,7 @@ const DAILY_REMINDER_DAYS = 28;
 const EXPIRY_LEAD_DAYS = [EXPIRY_WARNING_DAYS, 1];
 
 const NOTIFICATION_KINDS = ['daily', 'expiry', 'review', 'supplies'] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 interface Reminder<Item> {
   kind: NotificationKind;
@@ -51,7 +51,7 @@ export function planNotifications<Item extends PlanItem>(
       today
     ),
     ...getExpiryReminders(requiredItems, states),
-  ].sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day));
+  ].sort((a, b) => compareLocalDates(a.day, b.day));
 
   return [...getPriorityReminders<Item>(tables, today), ...routineReminders]
     .map(reminder => ({

@@ -8,7 +8,7 @@ export type PeriodDraft = Omit<PeriodEntry, 'id'> & { id?: number };
 
 export type PeriodField = 'startDate' | 'endDate';
 
-export type PeriodError = { field: PeriodField } & (
+type PeriodError = { field: PeriodField } & (
   | { code: 'futureStart' | 'futureEnd' | 'endBeforeStart' }
   | { code: 'duplicate' | 'overlap'; conflictingEntry: PeriodEntry }
 );

@@ -7,7 +7,7 @@ const PUNCTUATION_PATTERN = /[\s.()[\]{}\u3010\u3011\u3014\u3015\u30fb]/g;
 const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const MOBILE_PATTERN = /^(0|\+81)([5-9]0)(\d{4})(\d{4})$/;
 
-export type PhoneError =
+type PhoneError =
   'empty' | 'invalidCharacter' | 'misplacedPlus' | 'tooShort' | 'tooLong';
 
 /** Folds character width, and removes separators and the trunk 0 after +81. */

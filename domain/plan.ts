@@ -22,7 +22,7 @@ export interface PlanEntry<Item extends PlanItem = PlanItem> {
   applicable: boolean;
 }
 
-export interface Progress {
+interface Progress {
   checkedCount: number;
   totalCount: number;
   isComplete: boolean;

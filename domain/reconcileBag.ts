@@ -30,8 +30,8 @@ interface ReconcileContext {
 }
 
 /**
- * Brings the streak, the daily suggestion and the review cycle in line with
- * the item states. A table that needs no update keeps its identity.
+ * Recomputes streak, dailySuggestion and reviewCycle from itemStates.
+ * A table that needs no update keeps its identity.
  */
 export function reconcileBag(
   tables: Tables,
@@ -41,7 +41,7 @@ export function reconcileBag(
   const requiredItems = getRequiredItems(plan, states);
   let { streak, dailySuggestion, reviewCycle } = tables;
 
-  if (dailySuggestion && isCreditDue(dailySuggestion, states)) {
+  if (dailySuggestion && shouldCompleteSuggestion(dailySuggestion, states)) {
     streak = updateStreak(streak, dailySuggestion.date);
     dailySuggestion = { ...dailySuggestion, completed: true };
   }
@@ -63,8 +63,8 @@ export function reconcileBag(
   return { ...tables, streak, dailySuggestion, reviewCycle };
 }
 
-/** A check from another day, such as one restored by Undo, earns no credit. */
-function isCreditDue(
+/** A check from another day, such as one restored by Undo, does not complete `suggestion`. */
+function shouldCompleteSuggestion(
   suggestion: DailySuggestion,
   states: ItemStateMap
 ): boolean {

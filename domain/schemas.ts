@@ -4,6 +4,7 @@ import type { ObjectSchema, StringSchema } from 'yup';
 import { isInstant, isLocalDate } from './dates';
 import { CATEGORIES } from './items';
 import { LIMITS } from './limits';
+import { MAX_PHONE_DIGITS, MIN_PHONE_DIGITS } from './phoneNumbers';
 import { HOUSEHOLD_ANSWERS, LANGUAGES, THEME_MODES, WORRIES } from './tables';
 import type {
   Contact,
@@ -23,7 +24,9 @@ import { countCodePoints } from './text';
 
 const MAX_ID_LENGTH = 100;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-const PHONE_PATTERN = /^\+?\d{6,15}$/;
+const PHONE_PATTERN = new RegExp(
+  `^\\+?\\d{${MIN_PHONE_DIGITS},${MAX_PHONE_DIGITS}}$`
+);
 
 function createTextSchema(maxLength: number): StringSchema {
   return string().test(

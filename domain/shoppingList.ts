@@ -1,7 +1,7 @@
 import { SHOPS } from './items';
 import type { Shop } from './items';
 
-export interface ShopGroup<Item> {
+interface ShopGroup<Item> {
   shop: Shop;
   items: Item[];
 }

@@ -6,7 +6,7 @@ import type { Streak } from './tables';
 const MAX_TIME_ZONE_DAYS = 2;
 const WEEK_LENGTH = 7;
 
-export interface StreakDay {
+interface StreakDay {
   date: LocalDate;
   isCompleted: boolean;
 }

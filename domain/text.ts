@@ -1,7 +1,7 @@
 const KATAKANA_PATTERN = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
-export type TextError = 'empty' | 'tooLong';
+type TextError = 'empty' | 'tooLong';
 
 export function countCodePoints(text: string): number {
   return [...text].length;

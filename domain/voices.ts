@@ -17,7 +17,7 @@ export function findEmptySlot(
 }
 
 /** Returns `voices` in slot order, with `clip` in its slot and within the time limit. */
-export function putVoice(
+export function upsertVoice(
   voices: readonly VoiceClip[],
   clip: VoiceClip
 ): VoiceClip[] {

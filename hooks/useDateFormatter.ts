@@ -3,10 +3,7 @@ import type { DateStyle } from '@/content/formatDate';
 import { useLanguage } from '@/contexts/LanguageContext';
 import type { LocalDate } from '@/domain/dates';
 
-export type DateFormatter = (
-  value: LocalDate | Date,
-  style: DateStyle
-) => string;
+type DateFormatter = (value: LocalDate | Date, style: DateStyle) => string;
 
 export function useDateFormatter(): DateFormatter {
   const language = useLanguage();

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from 'reselect';
 
+import { resolveLanguage } from '@/content/i18n';
 import { createBagItems } from '@/content/items/bagItems';
 import { getDatedItems, groupByExpiryStatus } from '@/domain/expiry';
 import type { Household } from '@/domain/household';
@@ -13,7 +14,8 @@ import {
   getUncheckedItems,
 } from '@/domain/plan';
 import { getDisplayedStreak } from '@/domain/streak';
-import type { Tables } from '@/domain/tables';
+import type { Language, Tables } from '@/domain/tables';
+import type { LocaleProvider } from '@/services/LocaleProvider';
 
 import type { AppState } from './AppState';
 
@@ -23,6 +25,16 @@ const SINGLE_HOUSEHOLD: Household = { household: ['alone'] };
 
 function selectTable<Name extends keyof Tables>(name: Name) {
   return ({ tables }: TableState): Tables[Name] => tables[name];
+}
+
+export function getLanguage(
+  { tables }: TableState,
+  localeProvider: LocaleProvider
+): Language {
+  return resolveLanguage(
+    tables.settings.language,
+    localeProvider.getLanguageTags()
+  );
 }
 
 export function selectHousehold({ tables }: TableState): Household {

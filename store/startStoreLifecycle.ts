@@ -39,7 +39,7 @@ export function startStoreLifecycle(
     return refreshTables();
   }
 
-  async function deleteLeftoverFiles(): Promise<void> {
+  async function deleteStaleFiles(): Promise<void> {
     await store.getState().deleteCachedExports();
     await store.getState().deleteOrphanedVoiceFiles();
   }
@@ -58,7 +58,7 @@ export function startStoreLifecycle(
     void flushWrites();
     void syncNotifications();
   });
-  void refreshStore().then(deleteLeftoverFiles);
+  void refreshStore().then(deleteStaleFiles);
 
   return () => {
     unsubscribeFromStore();

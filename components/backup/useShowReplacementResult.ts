@@ -1,9 +1,10 @@
 import type { ParseKeys } from 'i18next';
 
-import { I18N_INSTANCES, resolveLanguage } from '@/content/i18n';
+import { I18N_INSTANCES } from '@/content/i18n';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
+import { getLanguage } from '@/store/selectors';
 
 type ShowResult = (
   textKey: ParseKeys,
@@ -19,10 +20,7 @@ export function useShowReplacementResult(): ShowResult {
   const store = useStoreApi();
   const showSnackbar = useShowSnackbar();
   return (textKey, action) => {
-    const language = resolveLanguage(
-      store.getState().tables.settings.language,
-      localeProvider.getLanguageTags()
-    );
+    const language = getLanguage(store.getState(), localeProvider);
     const { t } = I18N_INSTANCES[language];
     showSnackbar({
       text: t(textKey),

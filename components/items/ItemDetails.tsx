@@ -14,7 +14,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { CustomItemActions } from './CustomItemActions';
-import { useOpenExpiryDialog } from './ExpiryDialogProvider';
+import { ExpiryButton } from './ExpiryButton';
 import { NoteDialog } from './NoteDialog';
 import { QuantityTable } from './QuantityTable';
 import { RelatedArticles } from './RelatedArticles';
@@ -33,10 +33,9 @@ export function ItemDetails({
   const { reason } = item.text[useLanguage()];
   const household = useAppStore(selectHousehold);
   const updateItem = useAppStore(state => state.updateItem);
-  const openExpiryDialog = useOpenExpiryDialog();
   const { skipItem } = useItemActions(item);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const { expiry, note, skipped } = itemState;
+  const { note, skipped } = itemState;
 
   return (
     <View style={styles.details}>
@@ -48,14 +47,7 @@ export function ItemDetails({
       <RelatedArticles itemId={item.id} />
       {isApplicable(item, household) && (
         <View style={styles.actions}>
-          <Button
-            label={t(expiry ? 'expiry.change' : 'expiry.add')}
-            icon="calendar-clock"
-            variant="tonal"
-            isSmall
-            onPress={() => openExpiryDialog(item)}
-            style={styles.wideButton}
-          />
+          <ExpiryButton item={item} style={styles.wideButton} />
           <Button
             label={t(note ? 'item.editNote' : 'item.addNote')}
             icon="note-edit-outline"

@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import type { SnackbarAction } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
+import { UNCHECKED_FIELDS } from '@/domain/items';
 import type { ItemState } from '@/domain/tables';
 import { selectItemStates } from '@/store/selectors';
 
@@ -53,8 +54,7 @@ export function useItemActions(item: BagItem): ItemActions {
           onPress: () => openExpiryDialog(item),
         });
       }
-      if (options?.hasUndo)
-        actions.push(createUndoAction({ checked: false, checkedAt: null }));
+      if (options?.hasUndo) actions.push(createUndoAction(UNCHECKED_FIELDS));
       if (actions.length > 0)
         showSnackbar({ text: t('item.packed', { item: title }), actions });
     },
@@ -72,13 +72,7 @@ export function useItemActions(item: BagItem): ItemActions {
         checkedAt = null,
         expiry = null,
       } = getItemState() ?? {};
-      if (
-        !(await updateItem(item.id, {
-          checked: false,
-          checkedAt: null,
-          expiry: null,
-        }))
-      )
+      if (!(await updateItem(item.id, { ...UNCHECKED_FIELDS, expiry: null })))
         return;
       const actions = [createUndoAction({ checked, checkedAt, expiry })];
       showSnackbar({ text: t('item.listed', { item: title }), actions });

@@ -2,7 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { PlanItem, Shop } from '@/domain/items';
 import type { QuantityRule } from '@/domain/quantity';
 
-export type QuantityUnit =
+type QuantityUnit =
   | 'book'
   | 'bottle'
   | 'day'
@@ -21,7 +21,7 @@ export type QuantityUnit =
 export type StorageLocation = 'bag' | 'home';
 
 /** `unitGrams` is 0 for an item that is worn or carried outside the bag. */
-export interface ItemQuantity extends QuantityRule {
+interface ItemQuantity extends QuantityRule {
   unit: QuantityUnit;
   /** The unit of `homeAmount`, where it differs from `unit`. */
   homeUnit?: QuantityUnit;

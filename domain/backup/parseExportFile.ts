@@ -6,7 +6,7 @@ import type { ExportFile } from './fileFormat';
 import { exportFileSchema } from './fileSchema';
 
 export type ParseError = 'foreignFile' | 'damaged' | 'newerVersion';
-export type ParseResult = { file: ExportFile } | { error: ParseError };
+type ParseResult = { file: ExportFile } | { error: ParseError };
 
 const PREFIX_BYTE_COUNT = 1024;
 /** Empty, a brace after at most a byte order mark and spaces, or the marker key. */

@@ -1,6 +1,6 @@
 import type { Driver, ScreenState } from './ScreenState';
 
-function inBag(
+function createBagSteps(
   open?: (driver: Driver) => Promise<unknown>
 ): ScreenState['open'] {
   return async driver => {
@@ -24,34 +24,34 @@ const openShoppingList = ({ page }: Driver): Promise<void> =>
   page.getByRole('radio').nth(1).click();
 
 export const BAG_STATES: ScreenState[] = [
-  { name: 'bag', scenario: 'usual', open: inBag() },
+  { name: 'bag', scenario: 'usual', open: createBagSteps() },
   {
     name: 'bag-flags',
     scenario: 'expiring',
-    open: inBag(({ page }) =>
+    open: createBagSteps(({ page }) =>
       page.getByTestId('expiring-flag-body-wipes').scrollIntoViewIfNeeded()
     ),
   },
   {
     name: 'bag-end',
     scenario: 'first-day',
-    open: inBag(({ scrollToEnd }) => scrollToEnd()),
+    open: createBagSteps(({ scrollToEnd }) => scrollToEnd()),
   },
   {
     name: 'bag-overweight',
     scenario: 'family',
-    open: inBag(({ scrollToEnd }) => scrollToEnd()),
+    open: createBagSteps(({ scrollToEnd }) => scrollToEnd()),
   },
-  { name: 'bag-item', scenario: 'usual', open: inBag(expandWater) },
+  { name: 'bag-item', scenario: 'usual', open: createBagSteps(expandWater) },
   {
     name: 'bag-no-match',
     scenario: 'usual',
-    open: inBag(driver => searchBag(driver, 'earplugs')),
+    open: createBagSteps(driver => searchBag(driver, 'earplugs')),
   },
   {
     name: 'bag-expiry-dialog',
     scenario: 'usual',
-    open: inBag(async driver => {
+    open: createBagSteps(async driver => {
       await expandWater(driver);
       await driver.click(driver.t('expiry.add'));
     }),
@@ -59,7 +59,7 @@ export const BAG_STATES: ScreenState[] = [
   {
     name: 'bag-note-dialog',
     scenario: 'usual',
-    open: inBag(async driver => {
+    open: createBagSteps(async driver => {
       await expandWater(driver);
       await driver.click(driver.t('item.addNote'));
     }),
@@ -67,13 +67,17 @@ export const BAG_STATES: ScreenState[] = [
   {
     name: 'bag-own-item-dialog',
     scenario: 'usual',
-    open: inBag(({ t, click }) => click(t('customItem.addTitle'))),
+    open: createBagSteps(({ t, click }) => click(t('customItem.addTitle'))),
   },
-  { name: 'shopping', scenario: 'usual', open: inBag(openShoppingList) },
+  {
+    name: 'shopping',
+    scenario: 'usual',
+    open: createBagSteps(openShoppingList),
+  },
   {
     name: 'shopping-undo',
     scenario: 'usual',
-    open: inBag(async driver => {
+    open: createBagSteps(async driver => {
       await openShoppingList(driver);
       await driver.clickTestId('item-row-common-medicine');
     }),
@@ -81,6 +85,6 @@ export const BAG_STATES: ScreenState[] = [
   {
     name: 'shopping-empty',
     scenario: 'complete',
-    open: inBag(openShoppingList),
+    open: createBagSteps(openShoppingList),
   },
 ];

@@ -8,7 +8,7 @@ import {
 
 const STREAK = { current: 3, best: 3, lastCompletedDate: '2027-01-09' };
 
-async function launch(tables = {}) {
+async function launchWithTables(tables = {}) {
   const services = createServicesAt('2027-01-10T10:00');
   const store = await launchStore(services, {
     profile: createProfile(),
@@ -23,7 +23,7 @@ async function launch(tables = {}) {
 }
 
 it("stores today's suggestion at launch", async () => {
-  const { services } = await launch();
+  const { services } = await launchWithTables();
 
   expect(readStoredTable(services, 'dailySuggestion')).toEqual({
     date: '2027-01-10',
@@ -33,7 +33,7 @@ it("stores today's suggestion at launch", async () => {
 });
 
 it('gives no credit for another item', async () => {
-  const { actions, getTables } = await launch();
+  const { actions, getTables } = await launchWithTables();
 
   await actions.setItemChecked('whistle', true);
 
@@ -41,7 +41,7 @@ it('gives no credit for another item', async () => {
 });
 
 it("keeps the day's credit after an uncheck, and adds none for a second check", async () => {
-  const { actions, getTables } = await launch();
+  const { actions, getTables } = await launchWithTables();
 
   for (const checked of [true, false, true])
     await actions.setItemChecked('pet-food', checked);
@@ -50,7 +50,7 @@ it("keeps the day's credit after an uncheck, and adds none for a second check", 
 });
 
 it('keeps the suggestion when a profile edit reorders the plan', async () => {
-  const { actions, getTables } = await launch();
+  const { actions, getTables } = await launchWithTables();
 
   await actions.saveProfile(createProfile({ household: ['pets', 'pregnant'] }));
 
@@ -59,7 +59,7 @@ it('keeps the suggestion when a profile edit reorders the plan', async () => {
 
 it('replaces a suggestion that stops being applicable, and keeps the checks', async () => {
   const itemStates = [{ itemId: 'pet-id-tag', checked: true }];
-  const { actions, getTables } = await launch({ itemStates });
+  const { actions, getTables } = await launchWithTables({ itemStates });
 
   await actions.saveProfile(createProfile({ household: ['alone'] }));
 
@@ -70,7 +70,7 @@ it('replaces a suggestion that stops being applicable, and keeps the checks', as
 });
 
 it('replaces a skipped suggestion', async () => {
-  const { actions, getTables } = await launch();
+  const { actions, getTables } = await launchWithTables();
 
   await actions.updateItem('pet-food', { skipped: true });
 
@@ -78,7 +78,7 @@ it('replaces a skipped suggestion', async () => {
 });
 
 it('creates an incomplete suggestion on the next day', async () => {
-  const { services, actions, getTables } = await launch();
+  const { services, actions, getTables } = await launchWithTables();
   await actions.setItemChecked('pet-food', true);
 
   setClock(services, '2027-01-11T00:01');
@@ -92,7 +92,7 @@ it('creates an incomplete suggestion on the next day', async () => {
 });
 
 it('credits the new day for a check just after midnight', async () => {
-  const { services, actions, getTables } = await launch();
+  const { services, actions, getTables } = await launchWithTables();
 
   setClock(services, '2027-01-11T00:00:01');
   await actions.setItemChecked('pet-food', true);
@@ -105,7 +105,7 @@ it('credits the new day for a check just after midnight', async () => {
 
 it('gives no second credit after westward travel', async () => {
   const streak = { current: 5, best: 5, lastCompletedDate: '2027-01-11' };
-  const { actions, getTables } = await launch({ streak });
+  const { actions, getTables } = await launchWithTables({ streak });
 
   await actions.setItemChecked('pet-food', true);
 
@@ -118,7 +118,7 @@ it('gives no credit when Undo restores an earlier check', async () => {
     Infinity,
     '2027-01-09'
   );
-  const { actions, getTables } = await launch({ itemStates });
+  const { actions, getTables } = await launchWithTables({ itemStates });
   await actions.setItemChecked('pet-food', false);
 
   await actions.updateItem('pet-food', {
@@ -132,7 +132,7 @@ it('gives no credit when Undo restores an earlier check', async () => {
 it.each([1, 2])(
   'keeps the credit when the app is killed after %i of 3 writes',
   async writeCount => {
-    const { services, actions } = await launch();
+    const { services, actions } = await launchWithTables();
     services.storage.remainingWriteCount = writeCount;
     await actions.setItemChecked('pet-food', true);
     await actions.flushWrites();

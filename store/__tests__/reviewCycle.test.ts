@@ -5,7 +5,7 @@ import { createServicesAt, launchStore } from '@/test/createTestStore';
 const profile = createProfile();
 const LAST_ITEM_ID = 'dry-shampoo';
 
-async function launch(checkedCount, reviewCycle = {}) {
+async function launchWithChecks(checkedCount, reviewCycle = {}) {
   const itemStates = createCheckedStates(profile, checkedCount, '2026-10-01');
   const store = await launchStore(createServicesAt('2026-11-30T10:00'), {
     profile,
@@ -19,7 +19,7 @@ async function launch(checkedCount, reviewCycle = {}) {
 }
 
 it('schedules the review when the last item is skipped', async () => {
-  const { actions, getDate } = await launch(-1);
+  const { actions, getDate } = await launchWithChecks(-1);
 
   await actions.updateItem(LAST_ITEM_ID, { skipped: true });
 
@@ -27,7 +27,7 @@ it('schedules the review when the last item is skipped', async () => {
 });
 
 it('schedules the review when a profile edit completes the bag', async () => {
-  const { actions, getDate } = await launch(-1);
+  const { actions, getDate } = await launchWithChecks(-1);
   await actions.setItemChecked('pet-food', false);
   await actions.setItemChecked(LAST_ITEM_ID, true);
 
@@ -37,13 +37,13 @@ it('schedules the review when a profile edit completes the bag', async () => {
 });
 
 it('schedules a missing review for a bag that is complete at launch', async () => {
-  const { getDate } = await launch(Infinity);
+  const { getDate } = await launchWithChecks(Infinity);
 
   expect(getDate()).toBe('2027-02-28');
 });
 
 it('keeps the review after an uncheck', async () => {
-  const { actions, getDate } = await launch(Infinity, {
+  const { actions, getDate } = await launchWithChecks(Infinity, {
     nextReviewAt: '2027-01-01T12:00:00',
   });
 
@@ -53,7 +53,7 @@ it('keeps the review after an uncheck', async () => {
 });
 
 it('keeps a due review when the bag becomes complete again', async () => {
-  const { actions, getDate } = await launch(-1, {
+  const { actions, getDate } = await launchWithChecks(-1, {
     nextReviewAt: '2026-11-20T12:00:00',
   });
 
@@ -63,7 +63,7 @@ it('keeps a due review when the bag becomes complete again', async () => {
 });
 
 it('sets the next review 3 months from the day a review is finished', async () => {
-  const { actions, getDate } = await launch(Infinity, {
+  const { actions, getDate } = await launchWithChecks(Infinity, {
     nextReviewAt: '2026-11-01T12:00:00',
   });
 

@@ -11,7 +11,7 @@ import {
   getTableKey,
 } from './storageKeys';
 
-export interface TableWriter {
+interface TableWriter {
   markDirty(names: readonly TableName[]): void;
   /** Marks every table dirty, and the journal for deletion after them. */
   markJournalPending(): void;

@@ -18,7 +18,7 @@ const SCHEMAS: Record<TableName, Schema> = {
   settings: schemas.settingsSchema,
 };
 
-export interface ParsedTable {
+interface ParsedTable {
   value: Tables[TableName];
   /** True when `value` omits content that failed validation. */
   isCorrupt: boolean;

@@ -7,7 +7,7 @@ import { JOURNAL_KEY, getCorruptKey, getTableKey } from './storageKeys';
 
 type Dependencies = Pick<Services, 'storage' | 'logger'>;
 
-export interface ReadResult {
+interface ReadResult {
   /** Omits the tables that are missing or unreadable. */
   tables: Partial<Tables>;
   unreadableNames: TableName[];

@@ -1,5 +1,6 @@
 import type { TableName } from '@/domain/tables';
 
+/** Written for a future migration to read; version 1 has no reader. */
 export const SCHEMA_VERSION = 1;
 export const SCHEMA_VERSION_KEY = 'sonaneko:schemaVersion';
 /** Holds every table while a whole-data replacement is being applied. */

@@ -51,7 +51,7 @@ export function createBackupSlice({
   async function exportData(): Promise<ExportResult> {
     if (get().unreadableTables.length > 0) await get().refreshTables();
     const { tables, unreadableTables } = get();
-    // An unreadable table holds defaults, which would pass for a full backup.
+    // An unreadable table holds defaults, so the export would be incomplete.
     if (unreadableTables.length > 0) return { error: 'unreadable' };
 
     const voices = await Promise.all(tables.voices.map(readVoice));

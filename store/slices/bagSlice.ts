@@ -6,7 +6,7 @@ import type { CustomItem, ItemState } from '@/domain/tables';
 
 import type { SliceContext } from '../AppState';
 
-export type CustomItemFields = Omit<CustomItem, 'id'>;
+type CustomItemFields = Omit<CustomItem, 'id'>;
 
 export interface BagSlice {
   setItemChecked(itemId: string, checked: boolean): Promise<boolean>;

@@ -1,12 +1,11 @@
 import { formatNotification } from '@/content/formatNotification';
-import { resolveLanguage } from '@/content/i18n';
 import { planNotifications } from '@/domain/notifications';
 import type { TableName } from '@/domain/tables';
 import type { PermissionStatus } from '@/services/PermissionStatus';
 
 import type { SliceContext } from '../AppState';
 import { createTaskQueue } from '../createTaskQueue';
-import { selectRequiredItems } from '../selectors';
+import { getLanguage, selectRequiredItems } from '../selectors';
 
 /** The tables that no notification depends on. */
 const UNRELATED_TABLE_NAMES: readonly TableName[] = ['contacts', 'voices'];
@@ -54,10 +53,7 @@ export function createNotificationSlice({
             clock.getNow()
           )
         : [];
-    const language = resolveLanguage(
-      state.tables.settings.language,
-      localeProvider.getLanguageTags()
-    );
+    const language = getLanguage(state, localeProvider);
 
     for (const id of scheduledIds) {
       if (planned.some(notification => notification.id === id)) continue;

@@ -1,6 +1,6 @@
 import { summarizeCycles } from '@/domain/cycle';
 import { toLocalDate } from '@/domain/dates';
-import { updateItemState } from '@/domain/items';
+import { UNCHECKED_FIELDS, updateItemState } from '@/domain/items';
 import { validatePeriod } from '@/domain/periodEntry';
 import type { PeriodDraft } from '@/domain/periodEntry';
 import { getNextRowId } from '@/domain/tables';
@@ -10,7 +10,7 @@ import type { SliceContext } from '../AppState';
 
 const PADS_ITEM_ID = 'sanitary-pads';
 
-export type SupplyAnswer = 'enough' | 'needMore';
+type SupplyAnswer = 'enough' | 'needMore';
 
 export interface PeriodSlice {
   /** Adds or replaces an entry. Resolves to null when invalid or refused. */
@@ -66,8 +66,7 @@ export function createPeriodSlice({ get }: SliceContext): PeriodSlice {
           settings: { ...settings, answeredCycleStart: latestEntry?.startDate },
           ...(answer === 'needMore' && {
             itemStates: updateItemState(itemStates, PADS_ITEM_ID, {
-              checked: false,
-              checkedAt: null,
+              ...UNCHECKED_FIELDS,
               skipped: false,
             }),
           }),

@@ -11,7 +11,7 @@ import { readTables } from '../persistence/readTables';
 import { selectPlan, selectProgress } from '../selectors';
 
 /** Returns the tables to replace, computed from the current `tables`. */
-export type TableChange = (tables: Tables, now: Date) => Partial<Tables>;
+type TableChange = (tables: Tables, now: Date) => Partial<Tables>;
 
 export interface StorageSlice {
   tables: Tables;

@@ -1,5 +1,5 @@
 import type { VoiceClip } from '@/domain/tables';
-import { putVoice } from '@/domain/voices';
+import { upsertVoice } from '@/domain/voices';
 import type { Take } from '@/services/VoiceRecorder';
 
 import type { SliceContext } from '../AppState';
@@ -68,7 +68,7 @@ export function createVoiceSlice({ get, services }: SliceContext): VoiceSlice {
   return {
     saveVoice: (slot, label, take) =>
       changeSlot(slot, (voices, now) =>
-        putVoice(voices, {
+        upsertVoice(voices, {
           slot,
           label: label.trim(),
           filePath: take.fileName,

@@ -28,7 +28,7 @@ export function CelebrationScreen(): ReactElement {
   const { colors } = useAppTheme();
   const { haptics } = useServices();
   const navigation = useNavigation();
-  const isCompact = useIsCompact();
+  const discSize = useIsCompact() ? 150 : 240;
   const { totalCount } = useAppStore(selectProgress);
   useEffect(() => {
     haptics.playSuccess();
@@ -55,10 +55,10 @@ export function CelebrationScreen(): ReactElement {
       <ScrollContent>
         <TiltedBand>
           <View style={styles.hero}>
-            <Confetti />
+            <Confetti discRadius={discSize / 2} />
             <MascotDisc
               pose="carrying"
-              size={isCompact ? 150 : 240}
+              size={discSize}
               backgroundColor={MASCOT_COLORS.moon}
             />
             <AppText
@@ -79,8 +79,8 @@ export function CelebrationScreen(): ReactElement {
           <RowContent
             icon="door"
             iconTone="accent"
-            title={t('celebration.placeTitle')}
-            description={t('celebration.placeDescription')}
+            title={t('celebration.storageTitle')}
+            description={t('celebration.storageDescription')}
           />
           <RowContent
             icon="clipboard-check"

@@ -1,9 +1,4 @@
-import { contactsEn } from './contacts';
-import { guidanceEn } from './guidance';
-
 export const emergencyEn = {
-  ...contactsEn,
-  ...guidanceEn,
   emergency: {
     title: 'Emergency',
     safe: "I'm safe",

@@ -2,7 +2,9 @@ import { articlesEn } from './articles';
 import { bagEn } from './bag';
 import { comfortEn } from './comfort';
 import { commonEn } from './common';
+import { contactsEn } from './contacts';
 import { emergencyEn } from './emergency';
+import { guidanceEn } from './guidance';
 import { homeEn } from './home';
 import { itemsEn } from './items';
 import { moreEn } from './more';
@@ -14,7 +16,9 @@ export const en = {
   ...bagEn,
   ...comfortEn,
   ...commonEn,
+  ...contactsEn,
   ...emergencyEn,
+  ...guidanceEn,
   ...homeEn,
   ...itemsEn,
   ...moreEn,

@@ -41,8 +41,8 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
     title: 'バッグが完成！',
     message_other:
       '{{count}}品、ぜんぶそろったね。\nほんとうによくがんばったよ。',
-    placeTitle: '目につく場所に置こう',
-    placeDescription: '逃げるときに、すぐ持ち出せる所へ',
+    storageTitle: '目につく場所に置こう',
+    storageDescription: '逃げるときに、すぐ持ち出せる所へ',
     reviewTitle: 'ヨルが見守るよ',
     reviewDescription: '3か月ごとに、期限と電池を点検しよう',
   },

@@ -1,11 +1,7 @@
 import type { emergencyEn } from '../en/emergency';
 import type { JapaneseTranslation } from '../JapaneseTranslation';
-import { contactsJa } from './contacts';
-import { guidanceJa } from './guidance';
 
 export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
-  ...contactsJa,
-  ...guidanceJa,
   emergency: {
     title: '緊急のとき',
     safe: '無事です',

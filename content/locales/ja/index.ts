@@ -2,7 +2,9 @@ import { articlesJa } from './articles';
 import { bagJa } from './bag';
 import { comfortJa } from './comfort';
 import { commonJa } from './common';
+import { contactsJa } from './contacts';
 import { emergencyJa } from './emergency';
+import { guidanceJa } from './guidance';
 import { homeJa } from './home';
 import { itemsJa } from './items';
 import { moreJa } from './more';
@@ -14,7 +16,9 @@ export const ja = {
   ...bagJa,
   ...comfortJa,
   ...commonJa,
+  ...contactsJa,
   ...emergencyJa,
+  ...guidanceJa,
   ...homeJa,
   ...itemsJa,
   ...moreJa,

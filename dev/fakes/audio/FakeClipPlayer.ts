@@ -7,7 +7,7 @@ import type {
 import type { FakeVoiceFileStore } from './FakeVoiceFileStore';
 
 /** Starts `source`, calls `onEnd` at its end, and returns a function that stops it. */
-export type AudioOutput = (
+type AudioOutput = (
   source: ClipSource,
   onEnd: (result: PlaybackResult) => void
 ) => () => void;

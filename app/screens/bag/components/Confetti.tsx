@@ -4,7 +4,6 @@ import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { MASCOT_COLORS } from '@/constants/colors';
 import { useIsMotionReduced } from '@/contexts/ReducedMotionContext';
-import { useIsCompact } from '@/hooks/useLayoutMode';
 
 const DURATION_MS = 900;
 const COLORS = [MASCOT_COLORS.scarf, MASCOT_COLORS.ear, MASCOT_COLORS.white];
@@ -24,9 +23,8 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
 });
 
 /** Bursts once from behind the mascot and stays in place. */
-export function Confetti(): ReactElement {
+export function Confetti({ discRadius }: { discRadius: number }): ReactElement {
   const isMotionReduced = useIsMotionReduced();
-  const discRadius = useIsCompact() ? 75 : 120;
   const [progress] = useState(
     () => new Animated.Value(isMotionReduced ? 1 : 0)
   );

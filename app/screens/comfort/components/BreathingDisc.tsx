@@ -26,11 +26,11 @@ export function BreathingDisc({
   breath,
   children,
 }: BreathingDiscProps): ReactElement {
-  const [fullness] = useState(() => new Animated.Value(0));
+  const [inhaleProgress] = useState(() => new Animated.Value(0));
   const isMotionReduced = useIsMotionReduced();
 
   useEffect(() => {
-    const animation = Animated.timing(fullness, {
+    const animation = Animated.timing(inhaleProgress, {
       toValue: breath === 'in' ? 1 : 0,
       duration: breath ? BREATH_DURATIONS_MS[breath] : REST_DURATION_MS,
       easing: Easing.inOut(Easing.sin),
@@ -39,12 +39,12 @@ export function BreathingDisc({
     });
     animation.start();
     return () => animation.stop();
-  }, [breath, fullness]);
+  }, [breath, inhaleProgress]);
 
   const interpolateRange = (
     range: readonly number[]
   ): Animated.AnimatedInterpolation<number> =>
-    fullness.interpolate({ inputRange: [0, 1], outputRange: [...range] });
+    inhaleProgress.interpolate({ inputRange: [0, 1], outputRange: [...range] });
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>

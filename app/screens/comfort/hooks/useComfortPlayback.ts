@@ -11,7 +11,7 @@ import type {
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 
-interface Position {
+interface PlaybackPosition {
   clip: ComfortClip;
   cueIndex: number;
   /** The cues advance in every state but 'loading'. */
@@ -33,14 +33,14 @@ interface ComfortPlayback {
 export function useComfortPlayback(mode: ComfortMode): ComfortPlayback {
   const { clipPlayer, haptics } = useServices();
   const clips = COMFORT_CLIPS[useLanguage()][mode];
-  const [position, setPosition] = useState<Position | null>(null);
+  const [position, setPosition] = useState<PlaybackPosition | null>(null);
   const [hasPlayed, setHasPlayed] = useState(false);
   // A ref, because one gesture reports several strokes before the next render.
-  const isBusy = useRef(false);
+  const isClipActiveRef = useRef(false);
   const playCounts = useRef<Partial<Record<ComfortMode, number>>>({});
 
   const endClip = useCallback(() => {
-    isBusy.current = false;
+    isClipActiveRef.current = false;
     setPosition(null);
   }, []);
 
@@ -70,10 +70,10 @@ export function useComfortPlayback(mode: ComfortMode): ComfortPlayback {
     const clip = clips[playCount % clips.length];
     if (!clip) return;
     playCounts.current[mode] = playCount + 1;
-    isBusy.current = true;
+    isClipActiveRef.current = true;
     setHasPlayed(true);
     setPosition({ clip, cueIndex: 0, audioState: 'loading' });
-    const setAudioState = (audioState: Position['audioState']): void =>
+    const setAudioState = (audioState: PlaybackPosition['audioState']): void =>
       setPosition(current => current && { ...current, audioState });
 
     const result = await clipPlayer.play({ assetId: clip.assetId }, () =>
@@ -90,7 +90,7 @@ export function useComfortPlayback(mode: ComfortMode): ComfortPlayback {
     handleStroke: () => {
       haptics.playImpact();
       clipPlayer.playEffect(purrAsset);
-      if (!isBusy.current) void playNextClip();
+      if (!isClipActiveRef.current) void playNextClip();
     },
     stopPlayback,
   };

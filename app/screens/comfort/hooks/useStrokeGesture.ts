@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
 
-/** The finger travel, in dp, that counts as one more stroke. */
+/** The pointer distance, in dp, that counts as one more stroke. */
 const STROKE_LENGTH = 140;
 const LEAN_DURATION_MS = 300;
 const LEAN_HOLD_MS = 1200;
@@ -19,11 +19,11 @@ interface StrokeGesture {
 
 /** Returns a function that adds `distance` and returns true once per STROKE_LENGTH. */
 function createStrokeDetector(): (distance: number) => boolean {
-  let travel = 0;
+  let accumulatedDistance = 0;
   return distance => {
-    travel += distance;
-    if (travel < STROKE_LENGTH) return false;
-    travel = 0;
+    accumulatedDistance += distance;
+    if (accumulatedDistance < STROKE_LENGTH) return false;
+    accumulatedDistance = 0;
     return true;
   };
 }
@@ -34,10 +34,10 @@ export function useStrokeGesture(
   onStroke: () => void
 ): StrokeGesture {
   const [lean] = useState(() => new Animated.Value(0));
-  const [addTravel] = useState(createStrokeDetector);
+  const [addDistance] = useState(createStrokeDetector);
   useEffect(() => () => lean.stopAnimation(), [lean]);
 
-  function strokeAt(x: number): void {
+  function handleStroke(x: number): void {
     onStroke();
     Animated.sequence([
       Animated.timing(lean, {
@@ -58,10 +58,10 @@ export function useStrokeGesture(
     .withTestId('stroke')
     .runOnJS(true)
     .minDistance(6)
-    .onStart(({ x }) => strokeAt(x))
+    .onStart(({ x }) => handleStroke(x))
     .onChange(({ x, changeX, changeY }) => {
-      if (addTravel(Math.hypot(changeX, changeY))) strokeAt(x);
+      if (addDistance(Math.hypot(changeX, changeY))) handleStroke(x);
     });
 
-  return { gesture, lean, simulateStroke: () => strokeAt(width) };
+  return { gesture, lean, simulateStroke: () => handleStroke(width) };
 }

@@ -8,7 +8,7 @@ import { RowContent } from '@/components/RowContent';
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
-import type { FixAction } from '../hooks/useLocationAction';
+import type { SetupAction } from '../hooks/useLocationAction';
 
 export interface SetupCheck {
   icon: IconName;
@@ -16,7 +16,7 @@ export interface SetupCheck {
   description: string;
   isReady: boolean;
   /** Null when the check is ready or still being read. */
-  action: FixAction | null;
+  action: SetupAction | null;
 }
 
 export function SetupRow({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LocationPermission } from '@/services/LocationProvider';
 
-export interface FixAction {
+export interface SetupAction {
   label: string;
   onPress: () => void;
 }
@@ -12,7 +12,7 @@ export interface FixAction {
 export function useLocationAction(
   permission: LocationPermission | null,
   requestPermission: () => void
-): FixAction | null {
+): SetupAction | null {
   const { t } = useTranslation();
   const { locationProvider, systemSettings } = useServices();
   if (permission === null || permission === 'granted') return null;

@@ -40,7 +40,7 @@ export function useMessaging(onComposerOpen: () => void): Messaging {
           return;
         }
         tracker.start();
-        flow.releaseComposer();
+        flow.clearComposerLock();
       });
       return () => {
         unsubscribe();

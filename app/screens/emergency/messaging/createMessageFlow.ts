@@ -3,9 +3,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { formatStatusMessage } from '@/content/formatStatusMessage';
 import type { StatusKind } from '@/content/formatStatusMessage';
-import { resolveLanguage } from '@/content/i18n';
 import type { Services } from '@/services/Services';
 import type { AppStore } from '@/store/AppState';
+import { getLanguage } from '@/store/selectors';
 
 import type { LocationTracker } from './createLocationTracker';
 import type { ComposedMessage, MessageState } from './MessageState';
@@ -24,7 +24,7 @@ export interface MessageFlow {
   cancelWait(): void;
   dismiss(): void;
   /** Call on foreground: a composer that iOS fails to present never resolves. */
-  releaseComposer(): void;
+  clearComposerLock(): void;
 }
 
 interface FlowDependencies {
@@ -39,7 +39,7 @@ interface PendingRequest {
   controller: AbortController;
 }
 
-/** Leads from a status tile to one composer: stored data, then location, then SMS. */
+/** Awaits hydration and location, then opens one SMS composer. */
 export function createMessageFlow({
   services,
   appStore,
@@ -78,7 +78,7 @@ export function createMessageFlow({
     if (!pendingRequest) return;
     const { kind } = pendingRequest;
     abortRequest();
-    const { contacts, profile, settings } = appStore.getState().tables;
+    const { contacts, profile } = appStore.getState().tables;
     void openComposer({
       stage: 'composed',
       kind,
@@ -90,7 +90,7 @@ export function createMessageFlow({
           location,
           now: clock.getNow(),
         },
-        resolveLanguage(settings.language, localeProvider.getLanguageTags())
+        getLanguage(appStore.getState(), localeProvider)
       ),
       recipients: contacts.map(contact => contact.phone),
       locationProblem: problem,
@@ -167,7 +167,7 @@ export function createMessageFlow({
       isComposerOpen = false;
       resetState();
     },
-    releaseComposer: () => {
+    clearComposerLock: () => {
       isComposerOpen = false;
     },
   };

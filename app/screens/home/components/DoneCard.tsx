@@ -8,12 +8,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
-import { useOpenExpiryDialog } from '@/components/items/ExpiryDialogProvider';
+import { ExpiryButton } from '@/components/items/ExpiryButton';
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { selectItemStates, selectUncheckedItems } from '@/store/selectors';
+import { selectUncheckedItems } from '@/store/selectors';
 
 import { CardHeading } from './CardHeading';
 import { StreakWeek } from './StreakWeek';
@@ -28,11 +28,7 @@ export function DoneCard({
   const { colors } = useAppTheme();
   const language = useLanguage();
   const navigation = useNavigation();
-  const openExpiryDialog = useOpenExpiryDialog();
   const nextItem = useAppStore(state => selectUncheckedItems(state)[0]);
-  const expiry = useAppStore(
-    state => item && selectItemStates(state).get(item.id)?.expiry
-  );
 
   return (
     <Card>
@@ -56,16 +52,7 @@ export function DoneCard({
         </AppText>
       )}
       <View style={styles.actions}>
-        {item?.canExpire && (
-          <Button
-            label={t(expiry ? 'expiry.change' : 'expiry.add')}
-            icon="calendar-clock"
-            variant="tonal"
-            isSmall
-            onPress={() => openExpiryDialog(item)}
-            style={styles.action}
-          />
-        )}
+        {item?.canExpire && <ExpiryButton item={item} style={styles.action} />}
         <Button
           label={t('common.share')}
           icon="share-variant"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
@@ -6,6 +5,7 @@ import type { View } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useShareText } from '@/hooks/useShareText';
 import { selectProgress } from '@/store/selectors';
 
@@ -23,16 +23,14 @@ export function useShareCard(cardRef: RefObject<View | null>): CardSharing {
   const store = useStoreApi();
   const showSnackbar = useShowSnackbar();
   const shareText = useShareText();
-  const [isSharing, setIsSharing] = useState(false);
 
   function shareProgressText(): void {
     const { checkedCount, totalCount } = selectProgress(store.getState());
     shareText(t('share.text', { checkedCount, totalCount }));
   }
 
-  async function shareCard(): Promise<void> {
+  const { isRunning, runTask } = useExclusiveTask(async () => {
     if (!cardRef.current) return;
-    setIsSharing(true);
     try {
       await fileSharer.shareImage(
         await viewCapturer.capturePng(cardRef.current, IMAGE_SIZE)
@@ -43,10 +41,8 @@ export function useShareCard(cardRef: RefObject<View | null>): CardSharing {
         text: t('share.failed'),
         actions: [{ label: t('share.asText'), onPress: shareProgressText }],
       });
-    } finally {
-      setIsSharing(false);
     }
-  }
+  });
 
-  return { isSharing, shareCard };
+  return { isSharing: isRunning, shareCard: runTask };
 }

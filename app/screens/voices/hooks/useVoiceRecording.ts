@@ -17,7 +17,7 @@ const QUIET_LEVEL = 0.3;
 export type RecordingProblem =
   'interrupted' | 'blocked' | 'failed' | 'tooShort';
 
-export type RecordingState =
+type RecordingState =
   | { phase: 'ready'; problem?: RecordingProblem }
   | { phase: 'denied' }
   | { phase: 'recording'; progress: RecordingProgress }
