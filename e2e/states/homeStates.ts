@@ -26,6 +26,14 @@ export const HOME_STATES: ScreenState[] = [
     open: ({ t, click }) => click(t('home.reviewDue.action')),
   },
   {
+    name: 'review-end',
+    scenario: 'review-due',
+    open: async ({ t, click, scrollToEnd }) => {
+      await click(t('home.reviewDue.action'));
+      await scrollToEnd();
+    },
+  },
+  {
     name: 'expiry-list',
     scenario: 'expiring',
     open: ({ t, click }) => click(t('home.expiryDescription')),

@@ -12,7 +12,7 @@ import { TiltedBand } from '@/components/screen/TiltedBand';
 import { SectionTitle } from '@/components/SectionTitle';
 
 import { DeleteProfileRow } from './components/DeleteProfileRow';
-import { ExportRow } from '@/components/backup/ExportRow';
+import { ExportRow } from './components/ExportRow';
 import { ImportRow } from './components/ImportRow';
 
 const EMERGENCY_LINKS = [

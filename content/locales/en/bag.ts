@@ -79,7 +79,9 @@ export const bagEn = {
       },
       backup: {
         title: 'A fresh export',
-        description: 'The only backup of your data',
+        description:
+          'Your only backup. It holds private data, so keep it safe.',
+        action: 'Export my data',
       },
     },
   },

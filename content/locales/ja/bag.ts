@@ -73,12 +73,13 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
       },
       contacts: {
         title: '家族の連絡先',
-        description: '電話番号は変わっていませんか',
+        description: '電話番号は同じですか',
         action: '連絡先を開く',
       },
       backup: {
         title: 'データの書き出し',
-        description: 'ただひとつのバックアップです',
+        description: '個人情報を含むので、大切に保管してください',
+        action: 'データを書き出す',
       },
     },
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useImport } from '@/components/backup/useImport';
 
-import { TaskRow } from '@/components/backup/TaskRow';
+import { TaskRow } from './TaskRow';
 
 export function ImportRow(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExportRow } from '@/components/backup/ExportRow';
+import { useExport } from '@/components/backup/useExport';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Tag } from '@/components/Tag';
@@ -73,12 +73,29 @@ function BatteryDetails(): ReactElement {
   );
 }
 
+function BackupDetails(): ReactElement {
+  const { t } = useTranslation();
+  const { isExporting, startExport, notice } = useExport();
+  return (
+    <>
+      <Button
+        label={t('review.steps.backup.action')}
+        variant="tonal"
+        isSmall
+        isBusy={isExporting}
+        onPress={startExport}
+      />
+      {notice}
+    </>
+  );
+}
+
 export function StepDetails({ step }: { step: StepKey }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (step === 'expiry') return <ExpiryDetails />;
   if (step === 'batteries') return <BatteryDetails />;
-  if (step === 'backup') return <ExportRow />;
+  if (step === 'backup') return <BackupDetails />;
   if (step === 'season') return null;
 
   const actions = {

@@ -2,15 +2,14 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Notice } from '../Notice';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type { ExportResult } from '@/store/slices/backupSlice';
-
-import { TaskRow } from './TaskRow';
 
 /** Returns null after a complete export: the share sheet does not report whether the file was saved. */
 function formatResult(result: ExportResult, t: TFunction): string | null {
@@ -21,7 +20,14 @@ function formatResult(result: ExportResult, t: TFunction): string | null {
   });
 }
 
-export function ExportRow(): ReactElement {
+interface ExportFlow {
+  isExporting: boolean;
+  startExport: () => Promise<void>;
+  /** The error or the warning of the last export; render it. */
+  notice: ReactElement | null;
+}
+
+export function useExport(noticeStyle?: StyleProp<ViewStyle>): ExportFlow {
   const { t } = useTranslation();
   const exportData = useAppStore(state => state.exportData);
   const [result, setResult] = useState<ExportResult | null>(null);
@@ -31,30 +37,15 @@ export function ExportRow(): ReactElement {
   });
   const message = result && formatResult(result, t);
   useAnnouncement(message);
-  return (
-    <View>
-      <TaskRow
-        testID="export-button"
-        icon="export-variant"
-        iconTone="violet"
-        title={t('export.title')}
-        description={t('export.description')}
-        progressText={isRunning ? t('export.progress') : null}
-        onPress={runTask}
-      />
-      {result && message ? (
-        <View role="alert" accessible style={styles.notice}>
-          <Notice
-            icon="alert"
-            tone={'error' in result ? 'error' : 'accent'}
-            text={message}
-          />
-        </View>
-      ) : null}
-    </View>
-  );
+  const notice =
+    result && message ? (
+      <View role="alert" accessible style={noticeStyle}>
+        <Notice
+          icon="alert"
+          tone={'error' in result ? 'error' : 'accent'}
+          text={message}
+        />
+      </View>
+    ) : null;
+  return { isExporting: isRunning, startExport: runTask, notice };
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: 12 },
-});

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { LinkRow } from '../LinkRow';
+import { LinkRow } from '@/components/LinkRow';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
