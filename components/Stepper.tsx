@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '@/contexts/ThemeContext';
 
@@ -28,6 +28,12 @@ export function Stepper({
   const buttonStyle = {
     backgroundColor: useAppTheme().colors.primaryContainer,
   };
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <View style={styles.row}>
       <AppText variant="label" style={styles.label}>
@@ -38,15 +44,10 @@ export function Stepper({
         label={t('common.decrease', { label })}
         color="onPrimaryContainer"
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
         style={buttonStyle}
       />
-      <AppText
-        variant="heading"
-        aria-live="polite"
-        isCentered
-        style={styles.value}
-      >
+      <AppText variant="heading" isCentered style={styles.value}>
         {value}
       </AppText>
       <IconButton
@@ -54,7 +55,7 @@ export function Stepper({
         label={t('common.increase', { label })}
         color="onPrimaryContainer"
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
         style={buttonStyle}
       />
     </View>

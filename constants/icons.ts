@@ -25,7 +25,7 @@ export const CUSTOM_ICON_PATHS = {
     'M5 11h14a2 2 0 0 1 2 2v5.5a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V13a2 2 0 0 1 2-2zM8.5 11L7 4.5c3 1.3 5.5-1.5 9.5-.8L15.5 11M9 15.7h6',
 } as const;
 
-export type CustomIconName = keyof typeof CUSTOM_ICON_PATHS;
+type CustomIconName = keyof typeof CUSTOM_ICON_PATHS;
 export type IconName =
   keyof typeof MaterialCommunityIcons.glyphMap | CustomIconName;
 

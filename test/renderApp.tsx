@@ -1,8 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { seedTables } from '@/dev/scenarios/seedTables';
+
+const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 
 export const TODAY = '2027-01-10';
 
@@ -34,7 +37,8 @@ export async function pressRole(role, name) {
 }
 
 export const pressButton = name => pressRole('button', name);
-export const openTab = name => pressRole('tab', name);
+export const openTab = name => pressRole(TAB_ROLE, name);
+export const getTab = name => screen.getByRole(TAB_ROLE, { name });
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -5,6 +5,7 @@ import { createCheckedStates, createProfile } from '@/dev/scenarios/sampleData';
 import { readStoredTable } from '@/test/createTestStore';
 import {
   advanceTime,
+  getTab,
   openTab,
   pressButton,
   pressRole,
@@ -187,7 +188,7 @@ describe('storage failures', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('shows a failed write until its automatic retry succeeds', async () => {

@@ -6,7 +6,13 @@ import { createProfile } from '@/dev/scenarios/sampleData';
 import { getTableKey } from '@/store/persistence/storageKeys';
 import exportFixture from '@/test/fixtures/export-v1.json';
 import { openEmergency, setVisibility } from '@/test/openEmergency';
-import { openTab, pressButton, renderApp, typeText } from '@/test/renderApp';
+import {
+  getTab,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '@/test/renderApp';
 
 async function renderScenario(scenario, unreadableTable = undefined) {
   const services = createFakeServices();
@@ -108,7 +114,7 @@ describe('restoring without a profile', () => {
 
     await pressButton('Replace');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 });
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -18,6 +18,9 @@ const TABS = {
   Records: { key: 'records', icon: 'calendar-heart' },
   More: { key: 'more', icon: 'dots-horizontal-circle' },
 } as const satisfies Record<keyof TabParamList, object>;
+
+// iOS maps the tab role to no accessibility trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   routeName: keyof TabParamList;
@@ -38,7 +41,7 @@ export const TabButton = memo(function TabButton({
   return (
     <Touchable
       testID={`tab-${key}`}
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={() => onPress(routeName, routeKey)}
       style={styles.tab}

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGutter } from '@/hooks/useGutter';
 import type { AppState } from '@/store/AppState';
 
@@ -26,6 +28,8 @@ export function StorageNotice(): ReactElement | null {
   const gutter = useGutter();
   const store = useStoreApi();
   const problem = useAppStore(selectStorageProblem);
+  const message = problem && t(`storage.${problem}`);
+  useAnnouncement(useIsFocused() ? message : null);
   if (!problem) return null;
 
   const { dismissCorruptNotice, refreshTables } = store.getState();
@@ -44,7 +48,7 @@ export function StorageNotice(): ReactElement | null {
         maxFontSizeMultiplier={1.4}
         style={styles.text}
       >
-        {t(`storage.${problem}`)}
+        {message}
       </AppText>
       <Button
         label={t(isCorrupt ? 'common.ok' : 'common.retry')}

@@ -149,6 +149,15 @@ describe('importData', () => {
     expect(device.services.fileSharer.cachedFileNames).toEqual([]);
   });
 
+  it('removes delivered notifications from the tray', async () => {
+    const device = await launchOldDevice();
+    device.services.notifier.deliveredIds = ['daily:2027-01-09'];
+
+    await importContent(device, FIXTURE_JSON);
+
+    expect(device.services.notifier.deliveredIds).toEqual([]);
+  });
+
   it('deletes the new audio when the commit fails', async () => {
     const device = await launchOldDevice();
     device.services.storage.remainingWriteCount = 0;

@@ -36,7 +36,8 @@ export function createBackupSlice({
   get,
   services,
 }: SliceContext): BackupSlice {
-  const { clock, filePicker, fileSharer, logger, voiceFileStore } = services;
+  const { clock, filePicker, fileSharer, logger, notifier, voiceFileStore } =
+    services;
 
   async function readVoice(clip: VoiceClip): Promise<ExportedVoice | null> {
     try {
@@ -101,7 +102,7 @@ export function createBackupSlice({
       );
   }
 
-  /** Awaits an atomic `replacement`, then deletes the files that it left unreferenced. */
+  /** Awaits an atomic `replacement`, then removes the files and notifications of the old data. */
   async function completeReplacement(
     operationName: string,
     replacement: Promise<void>
@@ -109,6 +110,11 @@ export function createBackupSlice({
     try {
       await replacement;
       await deleteCachedExports();
+      await notifier
+        .dismissDelivered()
+        .catch(error =>
+          logger.logError('Notifier.dismissDelivered failed', error)
+        );
       return true;
     } catch (error) {
       logger.logError(`${operationName} failed`, error);

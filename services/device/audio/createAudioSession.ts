@@ -4,7 +4,7 @@ import type { AudioMode } from 'expo-audio';
 import type { AppLifecycle } from '../../AppLifecycle';
 import type { Logger } from '../../Logger';
 
-export type AudioUsage = 'playback' | 'recording' | 'alarm';
+type AudioUsage = 'playback' | 'recording' | 'alarm';
 
 export interface AudioLease {
   /** Resolves after the audio mode is set. Never rejects. */

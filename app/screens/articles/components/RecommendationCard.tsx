@@ -53,7 +53,7 @@ function CardContent({
   );
 }
 
-/** The next article for the household, or praise when none is left. */
+/** The next article for the household, or the completed state when none is left. */
 export const RecommendationCard = memo(
   function RecommendationCard(): ReactElement {
     const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-export type RenderStage = 'heading' | 'firstSections' | 'complete';
+type RenderStage = 'heading' | 'firstSections' | 'complete';
 
 /**
  * Advances one stage after each commit, at low priority. The first stage needs

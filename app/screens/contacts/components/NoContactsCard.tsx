@@ -22,7 +22,7 @@ export function NoContactsCard({ onAdd }: { onAdd: () => void }): ReactElement {
       <Card>
         <ActivityIndicator
           color={colors.primary}
-          aria-label={t('statusMessage.loading')}
+          accessibilityLabel={t('statusMessage.loading')}
         />
       </Card>
     );

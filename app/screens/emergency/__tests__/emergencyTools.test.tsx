@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openEmergency, setVisibility } from '@/test/openEmergency';
 import {
   advanceTime,
+  getTab,
   pressButton,
   pressRole,
   restartApp,
@@ -209,7 +210,7 @@ describe('calls', () => {
 
     await pressButton('Quick exit to Home');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
     expect(
       screen.queryByText('Helplines', { includeHiddenElements: true })
     ).toBeNull();

@@ -6,6 +6,7 @@ import { createCheckedStates, createProfile } from '@/dev/scenarios/sampleData';
 import {
   TODAY,
   advanceTime,
+  getTab,
   pressButton,
   pressRole,
   renderApp,
@@ -94,7 +95,7 @@ describe('notices', () => {
 
     await pressButton('View list');
 
-    expect(screen.getByRole('tab', { name: 'Bag' })).toBeSelected();
+    expect(getTab('Bag')).toBeSelected();
     expect(
       screen.getAllByTestId('tab-bag', { includeHiddenElements: true })
     ).toHaveLength(1);
