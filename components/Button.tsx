@@ -30,6 +30,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isSmall?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A pill button whose label wraps at large text sizes; Paper's truncates. */
@@ -39,6 +40,7 @@ export function Button({
   variant = 'filled',
   isSmall = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...touchableProps
@@ -65,6 +67,7 @@ export function Button({
         variant={isSmall ? 'label' : 'subheading'}
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone, ToneName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CARD_GAP } from '@/constants/layout';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -26,9 +26,12 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
-      <IconBadge icon={icon} tone={iconTone} size={isCompact ? 36 : 44} />
+      {!isStacked && (
+        <IconBadge icon={icon} tone={iconTone} size={isCompact ? 36 : 44} />
+      )}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         {description ? (

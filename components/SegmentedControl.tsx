@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -49,6 +50,7 @@ export function SegmentedControl<Value extends string>({
               variant="captionBold"
               color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
               isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+
 import { Button } from './Button';
 
 /** The shortcut to the Emergency screen. */
@@ -15,6 +17,7 @@ export function SosButton(): ReactElement {
       icon="alarm-light"
       variant="emergency"
       isSmall
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       onPress={() => navigation.navigate('Emergency', undefined, { pop: true })}
     />
   );

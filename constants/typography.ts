@@ -35,3 +35,6 @@ export const TEXT_STYLES = {
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The maxFontSizeMultiplier of controls that must fit without scrolling. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;

@@ -11,6 +11,7 @@ import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from '../AppText';
@@ -67,7 +68,11 @@ export function AppDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {title}
             </AppText>
             {children}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
@@ -26,30 +27,40 @@ export function MascotHero({
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
+  const mascotSize = isCompact ? 100 : 150;
   return (
     <TiltedBand>
-      <View style={[styles.hero, !isStacked && styles.row]}>
-        <View style={!isStacked && styles.text}>
-          <AppText variant="caption" color="onHeader">
+      <View style={styles.hero}>
+        <View style={styles.text}>
+          <AppText
+            variant="caption"
+            color="onHeader"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {caption}
           </AppText>
           <AppText
             role="heading"
             variant={isCompact ? 'subheading' : 'heading'}
             color="onHeader"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
           <View
             style={[styles.bubble, { backgroundColor: colors.speechBubble }]}
           >
-            <AppText variant="caption" color="onSpeechBubble">
+            <AppText
+              variant="caption"
+              color="onSpeechBubble"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {speech}
             </AppText>
           </View>
         </View>
         <View style={styles.mascot}>
-          <MascotDisc pose={pose} size={isCompact ? 100 : 150} />
+          <MascotDisc pose={pose} size={isStacked ? 64 : mascotSize} />
         </View>
       </View>
     </TiltedBand>
@@ -57,8 +68,7 @@ export function MascotHero({
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 8, paddingTop: 14, marginBottom: -8 },
-  row: { flexDirection: 'row' },
+  hero: { flexDirection: 'row', gap: 8, paddingTop: 14, marginBottom: -8 },
   text: { flex: 1 },
   bubble: {
     marginTop: 10,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -45,7 +46,7 @@ export function StorageNotice(): ReactElement | null {
         role="alert"
         variant="caption"
         color="onAccentContainer"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.text}
       >
         {message}
@@ -54,6 +55,7 @@ export function StorageNotice(): ReactElement | null {
         label={t(isCorrupt ? 'common.ok' : 'common.retry')}
         variant="surface"
         isSmall
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         onPress={isCorrupt ? dismissCorruptNotice : refreshTables}
       />
     </View>

@@ -77,6 +77,22 @@ export function EmergencyScreen(): ReactElement {
             <StatusTile kind="help" onPress={flow.start} />
           </TileRow>
         </View>
+        <TileRow>
+          {CALLS.map(({ key, phone, icon }) => (
+            <ActionTile
+              key={key}
+              variant="call"
+              icon={icon}
+              title={phone}
+              caption={t(`emergency.${key}`)}
+              label={t('emergency.callLabel', {
+                phone,
+                name: t(`emergency.${key}`),
+              })}
+              onPress={() => startCall(phone)}
+            />
+          ))}
+        </TileRow>
         <MessagePanel flow={flow} onShare={shareMessage} />
         <TileRow>
           <ActionTile
@@ -95,22 +111,6 @@ export function EmergencyScreen(): ReactElement {
             )}
             onPress={signals.startAlarm}
           />
-        </TileRow>
-        <TileRow>
-          {CALLS.map(({ key, phone, icon }) => (
-            <ActionTile
-              key={key}
-              variant="call"
-              icon={icon}
-              title={phone}
-              caption={t(`emergency.${key}`)}
-              label={t('emergency.callLabel', {
-                phone,
-                name: t(`emergency.${key}`),
-              })}
-              onPress={() => startCall(phone)}
-            />
-          ))}
         </TileRow>
         <Deferred>
           <LocationCard tracker={tracker} />

@@ -6,8 +6,9 @@ import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import type { IconName } from '@/constants/icons';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 interface ActionTileProps {
   variant: 'signal' | 'call';
@@ -29,6 +30,7 @@ export function ActionTile({
 }: ActionTileProps): ReactElement {
   const { tones } = useAppTheme();
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const isCall = variant === 'call';
   return (
     <TouchableCard
@@ -37,14 +39,25 @@ export function ActionTile({
       onPress={onPress}
       style={[styles.tile, isCompact && styles.compactTile]}
     >
-      <Icon
-        name={icon}
-        color={tones[isCall ? 'error' : 'accent'].foreground}
-        size={isCompact ? 26 : 32}
-      />
+      {!isStacked && (
+        <Icon
+          name={icon}
+          color={tones[isCall ? 'error' : 'accent'].foreground}
+          size={isCompact ? 26 : 32}
+        />
+      )}
       <View style={styles.text}>
-        <AppText variant={isCall ? 'heading' : 'subheading'}>{title}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText
+          variant={isCall ? 'heading' : 'subheading'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {caption}
         </AppText>
       </View>

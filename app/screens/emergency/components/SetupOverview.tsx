@@ -10,6 +10,7 @@ import { BandHeader } from '@/components/screen/BandHeader';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 import { useSetupChecks } from '../hooks/useSetupChecks';
 import { SetupRow } from './SetupRow';
@@ -24,6 +25,7 @@ export function SetupOverview({
   children,
 }: SetupOverviewProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const checks = useSetupChecks();
   const readyCount = checks.filter(check => check.isReady).length;
   const isComplete = readyCount === checks.length;
@@ -45,7 +47,9 @@ export function SetupOverview({
       <ScrollContent>
         <TiltedBand />
         <Card style={styles.speechCard}>
-          <MascotDisc pose={isComplete ? 'happy' : 'idle'} size={76} />
+          {!isStacked && (
+            <MascotDisc pose={isComplete ? 'happy' : 'idle'} size={76} />
+          )}
           <AppText style={styles.speech}>
             {t(`emergencySetup.${isComplete ? 'complete' : 'pending'}`)}
           </AppText>

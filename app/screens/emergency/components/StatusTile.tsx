@@ -6,10 +6,11 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { CARD_RADIUS } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { StatusKind } from '@/content/formatStatusMessage';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 const APPEARANCES = {
   safe: { icon: 'shield-check', background: 'success', text: 'onSuccess' },
@@ -29,6 +30,7 @@ export function StatusTile({ kind, onPress }: StatusTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const count = useAppStore(state => state.tables.contacts.length);
   const { icon, background, text } = APPEARANCES[kind];
   return (
@@ -37,14 +39,23 @@ export function StatusTile({ kind, onPress }: StatusTileProps): ReactElement {
       onPress={() => onPress(kind)}
       style={[
         styles.tile,
+        isStacked && styles.stackedTile,
         { backgroundColor: colors[background], borderColor: colors.surface },
       ]}
     >
       <Icon name={icon} color={colors[text]} size={isCompact ? 36 : 48} />
-      <AppText variant={isCompact ? 'heading' : 'title'} color={text}>
+      <AppText
+        variant={isCompact ? 'heading' : 'title'}
+        color={text}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {t(`emergency.${kind}`)}
       </AppText>
-      <AppText variant="caption" color={text}>
+      <AppText
+        variant="caption"
+        color={text}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {count > 0
           ? t('emergency.recipients', { count })
           : t('emergency.noRecipients')}
@@ -55,4 +66,5 @@ export function StatusTile({ kind, onPress }: StatusTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: CARD_RADIUS, borderWidth: 2, padding: 14 },
+  stackedTile: { padding: 8 },
 });

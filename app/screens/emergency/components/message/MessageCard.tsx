@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -32,7 +33,12 @@ export function MessageCard({
     <Card style={[styles.card, { borderColor: colors.primary }]}>
       <View style={styles.titleRow}>
         {leading}
-        <AppText role="heading" variant="subheading" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="subheading"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton

@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
 import { LIGHT_SIGNAL_COLORS } from '@/constants/emergency';
 import { CARD_GAP } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -61,17 +62,31 @@ export function LightView({
       />
       <ScrollContent contentContainerStyle={styles.content}>
         <Card tone="neutral" style={styles.card}>
-          <AppText role="heading" variant="subheading" isCentered>
+          <AppText
+            role="heading"
+            variant="subheading"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t('signals.lightHint')}
           </AppText>
           {signals.isAlarmOn && (
             <AlarmHint isVolumeRaised={signals.isVolumeRaised} />
           )}
           {isScreenOnly && (
-            <AppText variant="captionBold" isCentered>
+            <AppText
+              variant="captionBold"
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t('signals.screenOnly')}
             </AppText>
           )}
@@ -80,6 +95,7 @@ export function LightView({
               label={t('common.openSettings')}
               variant="surface"
               isSmall
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               onPress={() => systemSettings.open()}
               style={styles.settingsButton}
             />
