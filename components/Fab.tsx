@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
-import { TEXT_STYLES } from '@/constants/typography';
+import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
@@ -23,7 +23,7 @@ export function Fab({ icon, label, onPress }: FabProps): ReactElement {
     <FAB
       icon={({ color, size }) => <Icon name={icon} color={color} size={size} />}
       label={label}
-      labelMaxFontSizeMultiplier={1.4}
+      labelMaxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       animated={false}
       color={colors.onPrimary}
       theme={FAB_THEME}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import { Icon } from './Icon';
@@ -38,6 +38,7 @@ export function SearchField({
         placeholderTextColor={colors.onSurfaceVariant}
         keyboardAppearance={dark ? 'dark' : 'light'}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         enterKeyHint="search"
         autoCapitalize="none"
         value={query}

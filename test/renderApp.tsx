@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { App } from '@/app/App';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
@@ -43,4 +43,17 @@ export const getTab = name => screen.getByRole(TAB_ROLE, { name });
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+/** Reports a viewport to each list, which then renders the rows after its first batch. */
+export async function layOutLists() {
+  for (const list of screen.UNSAFE_getAllByType(ScrollView)) {
+    act(() => {
+      list.props.onLayout?.({
+        nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } },
+      });
+      list.props.onContentSizeChange?.(390, 2000);
+    });
+  }
+  await advanceTime(100);
 }

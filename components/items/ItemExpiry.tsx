@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BagItem } from '@/content/items/bagItems';
+import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { LocalDate } from '@/domain/dates';
 import { getExpiryStatus } from '@/domain/expiry';
@@ -33,6 +34,7 @@ export function ItemExpiry({
 }: ItemExpiryProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const language = useLanguage();
   const isCompact = useIsCompact();
   const today = useAppStore(state => state.today);
   const { addToShoppingList } = useItemActions(item);
@@ -54,6 +56,7 @@ export function ItemExpiry({
       {status !== 'valid' && (
         <Button
           label={t('item.addToShoppingList')}
+          accessibilityHint={item.text[language].title}
           icon="cart-plus"
           variant="text"
           isSmall

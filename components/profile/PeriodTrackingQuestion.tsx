@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isPregnant } from '@/domain/household';
-
 import { Notice } from '../Notice';
 import { ChoiceCard } from './ChoiceCard';
 import type { QuestionProps } from './QuestionProps';
@@ -30,14 +28,7 @@ export function PeriodTrackingQuestion({
           onPress={() => onChange({ periodTracking })}
         />
       ))}
-      <Notice
-        icon="lock-outline"
-        text={t(
-          isPregnant(draft)
-            ? 'profile.tracking.pregnancyNote'
-            : 'profile.tracking.privacyNote'
-        )}
-      />
+      <Notice icon="lock-outline" text={t('profile.tracking.privacyNote')} />
     </>
   );
 }

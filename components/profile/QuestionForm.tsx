@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { isPregnant } from '@/domain/household';
 import { LIMITS } from '@/domain/limits';
 import type { AnswerError, Question } from '@/domain/profileDraft';
 
@@ -29,10 +31,17 @@ export function QuestionForm({
   const { t } = useTranslation();
   const { draft, onChange } = questionProps;
   const max = LIMITS.displayNameLength;
+  const hintKey =
+    question === 'periodTracking' && isPregnant(draft)
+      ? 'profile.tracking.pregnancyNote'
+      : (`profile.questions.${question}.hint` as const);
   return (
     <>
-      <AppText color="onSurfaceVariant">
-        {t(`profile.questions.${question}.hint`)}
+      <AppText
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {t(hintKey)}
       </AppText>
       {question === 'household' && <HouseholdQuestion {...questionProps} />}
       {question === 'topWorry' && <WorryQuestion {...questionProps} />}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useGutter } from '@/hooks/useGutter';
 import { useIsCompact } from '@/hooks/useLayoutMode';
@@ -43,7 +44,7 @@ export function BandHeader({
             role="heading"
             variant={isCompact ? 'heading' : 'title'}
             color="onHeader"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -51,7 +52,7 @@ export function BandHeader({
             <AppText
               variant="caption"
               color="onHeader"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {subtitle}
             </AppText>

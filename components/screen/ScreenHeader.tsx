@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useGutter } from '@/hooks/useGutter';
 
 import { AppText } from '../AppText';
@@ -26,7 +27,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant="heading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -31,8 +31,12 @@ export const COMFORT_CLIPS_JA: ComfortClips = {
     createCountClip(count2, [...NUMBERS].reverse()),
   ],
   breathe: [
-    createBreathingClip(breathe1, '息を、吸って。', 'ゆっくり、吐いて。'),
-    createBreathingClip(breathe2, '鼻から、吸って。', '肩の力を、抜いて。'),
+    createBreathingClip(breathe1, 'いきを、すって。', 'ゆっくり、はいて。'),
+    createBreathingClip(
+      breathe2,
+      'はなから、すって。',
+      'かたの ちからを、\nぬいて。'
+    ),
   ],
   hum: createHummingClips('ふーん、ふんふーん…'),
   charm: [
@@ -40,8 +44,8 @@ export const COMFORT_CLIPS_JA: ComfortClips = {
       assetId: charm1,
       durationMs: 8400,
       cues: [
-        { startMs: 0, text: '怖いの、怖いの、\n飛んでいけ。' },
-        { startMs: 4600, text: '大丈夫。' },
+        { startMs: 0, text: 'こわいの、こわいの、\nとんでいけ。' },
+        { startMs: 4600, text: 'だいじょうぶ。' },
         { startMs: 6200, text: 'そばにいるよ。' },
       ],
     },
@@ -50,8 +54,8 @@ export const COMFORT_CLIPS_JA: ComfortClips = {
       durationMs: 9000,
       cues: [
         { startMs: 0, text: 'よく、がんばったね。' },
-        { startMs: 3300, text: '少し、休もう。' },
-        { startMs: 5700, text: '朝は、きっと来るよ。' },
+        { startMs: 3300, text: 'すこし、やすもう。' },
+        { startMs: 5700, text: 'あさは、きっと くるよ。' },
       ],
     },
   ],

@@ -552,7 +552,7 @@ export const ITEM_DEFINITIONS = [
     id: 'baby-diapers',
     category: 'childcare',
     baseOrder: 15,
-    tags: ['pregnancy', 'child'],
+    tags: ['child', 'pregnancy'],
     icon: 'diaper',
     shop: 'drugstore',
     quantity: {
@@ -588,7 +588,7 @@ export const ITEM_DEFINITIONS = [
     id: 'baby-wipes',
     category: 'childcare',
     baseOrder: 29,
-    tags: ['pregnancy', 'child'],
+    tags: ['child', 'pregnancy'],
     icon: 'human-baby-changing-table',
     shop: 'drugstore',
     quantity: {

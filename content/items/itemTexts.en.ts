@@ -251,7 +251,7 @@ export const EN_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'care-food': {
     title: 'Care food',
-    guide: '3 a day; stock 2 weeks of a special diet',
+    guide: 'Keep 2 weeks of any special diet at home',
     reason:
       'Relief meals can be hard to chew or swallow. Pack the soft food and thickener they already know.',
     keywords: 'porridge thickener',

@@ -8,6 +8,7 @@ import { createProfile } from '@/dev/scenarios/sampleData';
 import { readStoredTable } from '@/test/createTestStore';
 import {
   advanceTime,
+  layOutLists,
   openTab,
   pressButton,
   pressRole,
@@ -35,6 +36,7 @@ async function openList(settings = {}) {
 
 async function openReader(articleId, settings = {}) {
   const services = await openList(settings);
+  await layOutLists();
   await pressButton(getCardName(articleId));
   return services;
 }

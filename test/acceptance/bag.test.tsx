@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createCheckedStates, createProfile } from '@/dev/scenarios/sampleData';
 import {
+  layOutLists,
   openTab,
   pressButton,
   pressRole,
@@ -96,6 +97,7 @@ describe('check 6', () => {
     await renderApp(tables);
 
     await openTab('Bag');
+    await layOutLists();
 
     const row = screen.getByTestId('item-row-sanitary-pads');
     expect(within(row).getByText('Expired 9 Jan')).toBeOnTheScreen();

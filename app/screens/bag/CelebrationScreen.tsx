@@ -40,7 +40,7 @@ export function CelebrationScreen(): ReactElement {
       footer={
         <>
           <Button
-            label={t('share.title')}
+            label={t('common.share')}
             icon="share-variant"
             variant="tonal"
             onPress={() => navigation.navigate('ShareCard')}

@@ -18,8 +18,8 @@ export const bagEn = {
     },
     weight: {
       title: 'About {{weight}} kg when full',
-      guide: 'A guide for one woman is {{weight}} kg',
-      pregnancyGuide: 'A guide in pregnancy is {{weight}} kg',
+      guide: 'Aim for {{weight}} kg or less',
+      pregnancyGuide: 'In pregnancy, aim for {{weight}} kg or less',
       over: "That's a lot for one person. Share the load with someone, or keep the heaviest things in a second bag at home.",
       note: "Sonaneko's rough estimate, without your own items, shoes, helmets or pet carriers.",
     },
@@ -65,7 +65,7 @@ export const bagEn = {
       },
       season: {
         title: 'Season and sizes',
-        description: "Clothes for the months ahead, and children's next size",
+        description: 'Clothes and sizes that fit the months ahead',
       },
       household: {
         title: 'Your household',

@@ -50,8 +50,7 @@ export const commonEn = {
   },
   storage: {
     readFailed: "Some saved data couldn't be read. Nothing has been erased.",
-    writeFailed:
-      "Your latest changes aren't saved yet. Check that the phone has free space.",
+    writeFailed: "Changes aren't saved yet. Check your free space.",
     corrupt: 'Part of your saved data was damaged. Everything else was kept.',
     changeRefused:
       "That change wasn't made, so that your saved data stays safe.",

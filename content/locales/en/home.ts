@@ -9,7 +9,7 @@ export const homeEn = {
       unavailable: "I can't see inside your bag just now.",
       firstDay: "Let's start with just one thing. I'll help.",
       pending: 'Just one thing today. Shall we find it together?',
-      resumed: 'Welcome back. Your bag is just as you left it.',
+      resumed: 'Good to see you. One at a time is fine.',
       done: "Well done! That's one less worry.",
       complete: 'All packed. You can rest a little easier.',
       reviewDue: "It's been a while. Shall we look inside?",

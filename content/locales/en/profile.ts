@@ -71,7 +71,7 @@ export const profileEn = {
       privacyNote:
         'Records stay on this phone, and notifications never mention your period.',
       pregnancyNote:
-        "I won't ask about pads while you're pregnant. Records stay on this phone.",
+        "I'll pause this while you're pregnant. You can leave it on for afterwards.",
     },
     nameLabel: 'Your name',
     nameHint: 'A nickname is fine. Up to {{max}} characters.',

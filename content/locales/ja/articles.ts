@@ -17,7 +17,7 @@ export const articlesJa: JapaneseTranslation<typeof articlesEn> = {
     minutes: '約{{minutes}}分',
     minutesAndTopic: '約{{minutes}}分・{{topic}}',
     read: '読了',
-    progress: '{{total}}本中{{readCount}}本を読みました',
+    progress: '読んだ記事 {{readCount}} / {{total}}',
     resultCount_other: '{{count}}本見つかりました',
     recommendation: {
       caption: 'ヨルのおすすめ',

@@ -64,7 +64,7 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
       },
       season: {
         title: '季節とサイズ',
-        description: 'これからの季節の服と、子どものサイズに入れかえる',
+        description: 'これからの季節と、成長に合う服に入れかえる',
       },
       household: {
         title: '家族構成',

@@ -4,15 +4,15 @@ import type { JapaneseTranslation } from '../JapaneseTranslation';
 export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
   comfort: {
     stroke: 'ヨルをなでる',
-    hint: 'ヨルをなでると、はじまります',
-    hintAgain: 'なでると、つづきが聞けます',
+    hint: 'ヨルを なでてみてね',
+    hintAgain: 'もういちど なでてね',
     stop: 'とめる',
     silent: 'いまは音を出せません',
     purr: 'ゴロゴロ…',
     modeGroup: 'ヨルにしてもらうこと',
     modes: {
-      count: { label: 'かぞえ歌', invitation: 'とおまで、かぞえよう' },
-      breathe: { label: '深呼吸', invitation: 'いっしょに深呼吸しよう' },
+      count: { label: 'かぞえうた', invitation: 'とおまで、かぞえよう' },
+      breathe: { label: '深呼吸', invitation: 'いっしょに すって、はいて' },
       hum: { label: 'はなうた', invitation: 'はなうた、うたうね' },
       charm: { label: 'おまじない', invitation: 'おまじない、かけるね' },
     },

@@ -62,8 +62,8 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
       skip: '現在地なしですぐ送る',
     },
     opened: {
-      safe: '「無事です」のSMSを作成',
-      help: '「助けて」のSMSを作成',
+      safe: '「無事です」のSMSを開きました',
+      help: '「助けて」のSMSを開きました',
       description:
         'メッセージアプリで送信を押してください。届いたかどうかは、このアプリではわかりません。',
     },
@@ -110,7 +110,7 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     stopLight: 'ライト停止',
     startAlarm: 'ブザー',
     stopAlarm: 'ブザー停止',
-    lightHint: '画面は開いたまま、明るくしてください。',
+    lightHint: '画面を明るくして、開いたままに。',
     screenOnly: '画面だけが光ります。背面のライトにはカメラの許可が必要です。',
     alarmHint: 'ブザー作動中。イヤホンは外してください。',
     raiseVolume: '音量を上げて、イヤホンを外してください。',

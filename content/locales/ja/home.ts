@@ -12,7 +12,7 @@ export const homeJa: JapaneseTranslation<typeof homeEn> = {
       unavailable: 'いまはバッグの中が\n見えないみたい。',
       firstDay: 'まずはひとつから。\nいっしょにやろうね。',
       pending: 'きょうもひとつだけ。\nいっしょに探そう。',
-      resumed: 'おかえり。\nバッグはそのままだよ。',
+      resumed: 'おかえり。\nまたひとつずつ、ね。',
       done: 'やったね！\nまたひとつ安心だよ。',
       complete: 'ぜんぶそろったね。\nこれで少し安心だよ。',
       reviewDue: 'ひさしぶりに、\n中を見てみようか。',

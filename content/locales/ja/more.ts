@@ -55,8 +55,8 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       voices: '家族の声',
     },
     counts: {
-      checked: '{{count}}点',
-      customItems: '{{count}}点',
+      checked: '{{count}}品',
+      customItems: '{{count}}品',
       bestStreak_other: '{{count}}日',
       contacts: '{{count}}人',
       periods: '{{count}}件',

@@ -5,7 +5,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
   profile: {
     questions: {
       household: {
-        label: 'いっしょに暮らす家族',
+        label: '家族構成',
         title: 'だれと\n暮らしてる？',
         hint: 'はじめまして、ヨルだよ。あてはまるものを全部選んでね。',
       },
@@ -34,13 +34,13 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       alone: 'ひとり暮らし',
       partner: 'パートナー',
       children: '子ども',
-      parents: '親・介護の家族',
+      parents: '親・介護が必要な人',
       pets: 'ペット',
       pregnant: '妊娠中',
     },
     counts: {
       children: '子どもの人数',
-      parents: '親・介護する人数',
+      parents: '親・介護が必要な人の数',
       pets: 'ペットの数',
     },
     worries: {
@@ -61,7 +61,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       off: { title: '今はしない', description: 'あとから変えられます' },
       privacyNote: '記録はこのスマホの中だけ。通知に「生理」とは表示しません。',
       pregnancyNote:
-        '妊娠中は、ナプキンの確認をお休みします。記録はこのスマホの中だけに残ります。',
+        '妊娠中はお休みするね。産後のために、オンにしておくこともできるよ。',
     },
     nameLabel: 'あなたの名前',
     nameHint: 'ニックネームでもOK。{{max}}文字まで。',
@@ -78,13 +78,13 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
   onboarding: {
     step: '{{step}} / {{total}}',
     next: '次へ',
-    finish: 'わたしのバッグをつくる',
+    finish: 'バッグをつくる',
     privacy: '登録不要。データはこのスマホの中だけ。',
     reveal: {
       caption_other: 'あなたに合わせた{{count}}品',
       title: '{{name}}さんの\nバッグリスト',
       speech: 'まずはここから。\n1日ひとつで十分だよ。',
-      start: 'きょうのひとつを見る',
+      start: 'はじめる',
       reasons: {
         pregnancy: '妊娠中だから',
         child: '子どもと暮らしているから',

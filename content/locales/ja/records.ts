@@ -57,7 +57,7 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
     pregnant: {
       title: '妊娠中はお休みするね',
       message: '次の目安とナプキンのお知らせは止めておくね。記録は残るよ。',
-      action: '家族の設定を変える',
+      action: '家族構成を変える',
     },
     unreadable: {
       title: '記録を開けませんでした',

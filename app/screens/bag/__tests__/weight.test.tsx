@@ -22,13 +22,15 @@ it('shows the full weight without a warning when it is within the guide', async 
   await openBag(['alone']);
 
   expect(screen.getByText(/^About [\d.]+ kg when full$/)).toBeOnTheScreen();
-  expect(screen.getByText('A guide for one woman is 10 kg')).toBeOnTheScreen();
+  expect(screen.getByText('Aim for 10 kg or less')).toBeOnTheScreen();
   expect(screen.queryByText(/Share the load/)).toBeNull();
 });
 
 it('suggests sharing the load above the pregnancy guide', async () => {
   await openBag(['partner', 'pregnant']);
 
-  expect(screen.getByText('A guide in pregnancy is 5 kg')).toBeOnTheScreen();
+  expect(
+    screen.getByText('In pregnancy, aim for 5 kg or less')
+  ).toBeOnTheScreen();
   expect(screen.getByText(/Share the load/)).toBeOnTheScreen();
 });

@@ -121,7 +121,7 @@ it('plays in the language of the user', async () => {
 
   await pressButton('ヨルをなでる');
 
-  expectCaption('息を、吸って。');
+  expectCaption('いきを、すって。');
 });
 
 it.each([

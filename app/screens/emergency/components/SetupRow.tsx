@@ -38,7 +38,14 @@ export function SetupRow({
         trailing={isReady && readyMark}
         {...content}
       />
-      {action && <Button variant="tonal" isSmall {...action} />}
+      {action && (
+        <Button
+          variant="tonal"
+          isSmall
+          accessibilityHint={content.title}
+          {...action}
+        />
+      )}
     </View>
   );
 }

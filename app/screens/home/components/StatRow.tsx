@@ -61,7 +61,11 @@ export function StatRow(): ReactElement {
           )}
         </View>
       </Card>
-      <TouchableCard style={cardStyle} onPress={openChecklist}>
+      <TouchableCard
+        aria-label={t('bag.progress', { checkedCount, totalCount })}
+        style={cardStyle}
+        onPress={openChecklist}
+      >
         <BagRing
           ratio={totalCount > 0 ? checkedCount / totalCount : 0}
           size={size}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconBadge } from '@/components/IconBadge';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getStreakWeek } from '@/domain/streak';
@@ -38,7 +39,7 @@ export function StreakWeek(): ReactElement {
           <AppText
             variant="caption"
             color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {formatDate(date, 'weekday')}
           </AppText>

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import type { IconName } from '@/constants/icons';
 import { PICKER_LOCALES } from '@/constants/pickerLocales';
 import type { AppTheme } from '@/constants/theme';
-import { TEXT_STYLES } from '@/constants/typography';
+import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -111,7 +111,7 @@ export function DatePicker({
           <AppText
             role="heading"
             variant="heading"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >
             {label}

@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { RecordingProgress } from '@/services/VoiceRecorder';
@@ -66,10 +67,19 @@ export function RecordingStep({
           <Notice text={problemText} icon="alert-circle-outline" tone="error" />
         )}
         <Card tone="accent" style={styles.prompt}>
-          <AppText variant="captionBold" color="onAccentContainer">
+          <AppText
+            variant="captionBold"
+            color="onAccentContainer"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t('recording.promptTitle')}
           </AppText>
-          <AppText variant="subheading">{t('recording.prompt')}</AppText>
+          <AppText
+            variant="subheading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {t('recording.prompt')}
+          </AppText>
         </Card>
         <View style={styles.stage}>
           <CountdownRing slot={slot} progress={progress} />

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { GUTTER } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { VoiceClip } from '@/domain/tables';
 
 import type { PlaybackStatus } from '../hooks/useVoicePlayback';
@@ -51,7 +52,7 @@ export function VoicePlayer({
           <IconBadge {...picture} size={40} />
           <AppText
             variant="title"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.label}
           >
             {voice.label}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function AlarmHint({
@@ -17,7 +18,7 @@ export function AlarmHint({
       role="status"
       variant="captionBold"
       color={isVolumeRaised ? 'onSurfaceVariant' : 'error'}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       isCentered
     >
       {hint}
