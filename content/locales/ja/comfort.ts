@@ -11,7 +11,7 @@ export const comfortJa: JapaneseTranslation<typeof comfortEn> = {
     purr: 'ゴロゴロ…',
     modeGroup: 'ヨルにしてもらうこと',
     modes: {
-      count: { label: 'かぞえうた', invitation: 'とおまで、かぞえよう' },
+      count: { label: 'かぞえる', invitation: 'とおまで、かぞえよう' },
       breathe: { label: '深呼吸', invitation: 'いっしょに すって、はいて' },
       hum: { label: 'はなうた', invitation: 'はなうた、うたうね' },
       charm: { label: 'おまじない', invitation: 'おまじない、かけるね' },
