@@ -99,3 +99,10 @@ export function selectIsCustomItemLimitReached({
 }: TableState): boolean {
   return tables.customItems.length >= LIMITS.customItemCount;
 }
+
+export function selectIsItemChecked(
+  state: TableState,
+  itemId: string
+): boolean {
+  return selectItemStates(state).get(itemId)?.checked ?? false;
+}

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
-import { selectItemStates } from '@/store/selectors';
+import { selectIsItemChecked } from '@/store/selectors';
 
 import { CheckMark } from '../CheckMark';
 import { Touchable } from '../Touchable';
@@ -18,9 +18,7 @@ interface ItemCheckboxProps {
 /** The only part of an item's row that renders when the item is checked. */
 export function ItemCheckbox({ item, style }: ItemCheckboxProps): ReactElement {
   const language = useLanguage();
-  const isChecked = useAppStore(
-    state => selectItemStates(state).get(item.id)?.checked ?? false
-  );
+  const isChecked = useAppStore(state => selectIsItemChecked(state, item.id));
   const { toggleItem } = useItemActions(item);
   return (
     <Touchable

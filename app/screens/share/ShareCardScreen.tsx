@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { CARD_RADIUS, FLOATING_SHADOW } from '@/constants/layout';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useWindow } from '@/contexts/WindowContext';
 import { isCheckedOn } from '@/domain/items';
 import { useGutter } from '@/hooks/useGutter';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
@@ -23,7 +24,7 @@ const MIN_CARD_WIDTH = 252;
 
 export function ShareCardScreen(): ReactElement {
   const { t } = useTranslation();
-  const dimensions = useWindowDimensions();
+  const dimensions = useWindow();
   const gutter = useGutter();
   const requiredItems = useAppStore(selectRequiredItems);
   const itemStates = useAppStore(selectItemStates);

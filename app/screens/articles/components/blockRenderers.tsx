@@ -5,11 +5,12 @@ import type {
   TBlock,
 } from '@native-html/render';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useWindow } from '@/contexts/WindowContext';
 
 export const ARTICLE_LINE_HEIGHT = 28;
 
@@ -34,7 +35,7 @@ function List({ tnode }: BlockProps): ReactElement {
 /** The marker is as high as one line of text, at any font scale. */
 function ListItem({ tnode, renderIndex }: BlockProps): ReactElement {
   const { colors } = useAppTheme();
-  const size = ARTICLE_LINE_HEIGHT * useWindowDimensions().fontScale;
+  const size = ARTICLE_LINE_HEIGHT * useWindow().fontScale;
   const isOrdered = tnode.parent?.tagName === 'ol';
   const firstNumber = Number(tnode.parent?.attributes.start ?? 1);
   return (

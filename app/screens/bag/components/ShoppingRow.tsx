@@ -13,7 +13,11 @@ import type { BagItem } from '@/content/items/bagItems';
 import { formatQuantity } from '@/content/items/formatQuantity';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
-import { selectHousehold, selectItemStates } from '@/store/selectors';
+import {
+  selectHousehold,
+  selectIsItemChecked,
+  selectItemStates,
+} from '@/store/selectors';
 
 interface ShoppingRowProps {
   item: BagItem;
@@ -28,9 +32,7 @@ export const ShoppingRow = memo(function ShoppingRow({
   const language = useLanguage();
   const household = useAppStore(selectHousehold);
   const note = useAppStore(state => selectItemStates(state).get(item.id)?.note);
-  const isChecked = useAppStore(
-    state => selectItemStates(state).get(item.id)?.checked ?? false
-  );
+  const isChecked = useAppStore(state => selectIsItemChecked(state, item.id));
   const { toggleItem } = useItemActions(item);
   const quantity = formatQuantity(t, item, household);
   return (

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { MASCOT_COLORS } from '@/constants/colors';
 import { NIGHT_COLORS } from '@/constants/comfortColors';
+import { useWindow } from '@/contexts/WindowContext';
 import { useLoopAnimation } from '@/hooks/useLoopAnimation';
 
 const TWINKLE_DURATION_MS = 7000;
@@ -37,7 +38,7 @@ const STAR_LAYERS: { opacities: number[]; stars: Star[] }[] = [
 
 /** Fills its parent with a gradient and slowly twinkling stars. */
 export const NightSky = memo(function NightSky(): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindow();
   const progress = useLoopAnimation(TWINKLE_DURATION_MS);
   return (
     <View style={[StyleSheet.absoluteFill, styles.sky]} aria-hidden>

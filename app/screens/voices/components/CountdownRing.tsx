@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconBadge } from '@/components/IconBadge';
 import { ProgressRing } from '@/components/ProgressRing';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useWindow } from '@/contexts/WindowContext';
 import { LIMITS } from '@/domain/limits';
 import type { RecordingProgress } from '@/services/VoiceRecorder';
 
@@ -50,7 +51,7 @@ export function CountdownRing({
   progress,
 }: CountdownRingProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height } = useWindow();
   const size = Math.round(
     Math.min(MAX_SIZE, Math.max(MIN_SIZE, height * HEIGHT_RATIO))
   );

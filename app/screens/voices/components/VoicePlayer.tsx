@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconBadge } from '@/components/IconBadge';
 import { GUTTER } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useWindow } from '@/contexts/WindowContext';
 import type { VoiceClip } from '@/domain/tables';
 
 import type { PlaybackStatus } from '../hooks/useVoicePlayback';
@@ -32,7 +33,7 @@ export function VoicePlayer({
   onRerecord,
 }: VoicePlayerProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindow();
   const picture = getSlotPicture(voice.slot);
   const isPlaying = status === 'playing';
   const size = Math.round(
