@@ -1,263 +1,70 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { getArticle } from '@/content/articles/articles';
 import { ARTICLE_DEFINITIONS } from '@/content/articles/catalog';
-import { getArticleBody } from '@/content/articles/getArticleBody';
-import { getPlainText } from '@/content/articles/getPlainText';
-import { createProfile } from '@/dev/scenarios/sampleData';
-import { readStoredTable } from '@/test/createTestStore';
-import {
-  advanceTime,
-  layOutLists,
-  openTab,
-  pressButton,
-  pressRole,
-  renderApp,
-  restartApp,
-  typeText,
-} from '@/test/renderApp';
+import { getCard, getTitle, openList } from '@/test/openArticles';
+import { pressButton, pressRole, typeText } from '@/test/renderApp';
 
-const BODY_BOTTOM = 2400;
-const VIEWPORT_HEIGHT = 700;
+it('shows the read time of an article', async () => {
+  await openList();
 
-const getTitle = (articleId, language = 'en') =>
-  getArticle(articleId).summary[language].title;
-const getCardName = articleId => new RegExp(`^${getTitle(articleId)}`);
-const getCard = articleId =>
-  screen.getByRole('button', { name: getCardName(articleId) });
-const getReadMark = () =>
-  screen.getByRole('checkbox', { name: "I've read this" });
-
-async function openList(settings = {}) {
-  const services = await renderApp({ profile: createProfile(), settings });
-  await openTab('Articles');
-  return services;
-}
-
-async function openReader(articleId, settings = {}) {
-  const services = await openList(settings);
-  await layOutLists();
-  await pressButton(getCardName(articleId));
-  return services;
-}
-
-async function scrollReader(viewportBottom) {
-  fireEvent(screen.getByTestId('article-body'), 'layout', {
-    nativeEvent: { layout: { y: 400, height: BODY_BOTTOM - 400 } },
-  });
-  fireEvent.scroll(screen.getByTestId('article-content'), {
-    nativeEvent: {
-      contentOffset: { y: viewportBottom - VIEWPORT_HEIGHT },
-      layoutMeasurement: { height: VIEWPORT_HEIGHT },
-    },
-  });
-  await advanceTime();
-}
-
-describe('list', () => {
-  it('shows the read time of an article', async () => {
-    await openList();
-
-    expect(getCard('periods')).toHaveTextContent(/[23] min/);
-  });
-
-  it('filters by topic', async () => {
-    await openList();
-
-    await pressRole('radio', 'Hazards');
-
-    expect(getCard('tsunami')).toBeOnTheScreen();
-    expect(screen.queryByText(getTitle('periods'))).toBeNull();
-  });
-
-  it('searches the article bodies', async () => {
-    await openList();
-
-    await typeText('Search articles', ' ABSORBENT ');
-
-    expect(getCard('toilets')).toHaveTextContent(/absorbent/);
-    expect(screen.queryByText(getTitle('periods'))).toBeNull();
-  });
-
-  it('offers all articles when nothing matches', async () => {
-    await openList();
-    await typeText('Search articles', 'xylophone');
-
-    await pressButton('Show all articles');
-
-    expect(getCard('periods')).toBeOnTheScreen();
-  });
-
-  it('offers every topic when the selected one has no match', async () => {
-    await openList();
-    await pressRole('radio', 'Hazards');
-    await typeText('Search articles', 'absorbent');
-
-    await pressButton('Search every topic');
-
-    expect(getCard('toilets')).toBeOnTheScreen();
-  });
-
-  it('opens the recommendation for the household', async () => {
-    await openList();
-
-    await pressButton(/Yoru's pick for you/);
-
-    expect(
-      screen.getByRole('heading', { name: getTitle('pets') })
-    ).toBeOnTheScreen();
-  });
-
-  it('replaces the recommendation once everything is read', async () => {
-    await openList({ readArticleIds: ARTICLE_DEFINITIONS.map(({ id }) => id) });
-
-    expect(screen.getByText(/read all my picks/)).toBeOnTheScreen();
-  });
-
-  it('does not count an unknown stored id as read', async () => {
-    await openList({ readArticleIds: ['periods', 'removed-article'] });
-
-    expect(screen.getByText('1 of 21 read')).toBeOnTheScreen();
-  });
+  expect(getCard('periods')).toHaveTextContent(/[23] min/);
 });
 
-describe('reader', () => {
-  it('check 12: shows the whole bundled body of an article', async () => {
-    const { sections } = getArticleBody('toilets', 'en');
+it('filters by topic', async () => {
+  await openList();
 
-    await openReader('toilets');
+  await pressRole('radio', 'Hazards');
 
-    const content = screen.getByTestId('article-content');
-    for (const line of getPlainText(sections.join('')).split('\n'))
-      expect(content).toHaveTextContent(line, { exact: false });
-  });
-
-  it('numbers the steps of a list from 1', async () => {
-    await openReader('toilets');
-
-    const numbers = screen
-      .getAllByText(/^\d$/)
-      .map(text => text.props.children);
-    expect(numbers.slice(0, 3)).toEqual([1, 2, 3]);
-  });
-
-  it('lists the title and publisher of a source', async () => {
-    await openReader('toilets');
-
-    expect(screen.getByText('携帯用トイレの備蓄')).toBeOnTheScreen();
-    expect(screen.getByText('Kofu City')).toBeOnTheScreen();
-  });
-
-  it('labels a source description as not being a title', async () => {
-    await openReader('shelter-safety');
-
-    expect(screen.getAllByText(/not the page's title/)[0]).toBeOnTheScreen();
-  });
-
-  it('shows the Japanese text when the language is Japanese', async () => {
-    await renderApp({ profile: createProfile(), settings: { language: 'ja' } });
-    await openTab('よみもの');
-
-    await pressButton(new RegExp(getTitle('toilets', 'ja')));
-
-    expect(screen.getByTestId('article-body')).toHaveTextContent(/携帯トイレ/);
-  });
+  expect(getCard('tsunami')).toBeOnTheScreen();
+  expect(screen.queryByText(getTitle('periods'))).toBeNull();
 });
 
-describe('read marks', () => {
-  it('marks an article when its end scrolls into view, and stores the mark', async () => {
-    const services = await openReader('toilets');
+it('searches the article bodies', async () => {
+  await openList();
 
-    await scrollReader(BODY_BOTTOM);
-    await restartApp(services);
-    await openTab('Articles');
+  await typeText('Search articles', ' ABSORBENT ');
 
-    expect(within(getCard('toilets')).getByText('Read')).toBeOnTheScreen();
-  });
-
-  it('does not mark an article before its end', async () => {
-    await openReader('toilets');
-
-    await scrollReader(BODY_BOTTOM - 1);
-
-    expect(getReadMark()).not.toBeChecked();
-  });
-
-  it('keeps a cleared mark cleared during further scrolling', async () => {
-    await openReader('toilets');
-    await scrollReader(BODY_BOTTOM);
-
-    await pressRole('checkbox', "I've read this");
-    await scrollReader(BODY_BOTTOM + 100);
-
-    expect(getReadMark()).not.toBeChecked();
-  });
-
-  it('does not mark a sensitive article automatically', async () => {
-    await openReader('violence-support');
-
-    await scrollReader(BODY_BOTTOM);
-
-    expect(getReadMark()).not.toBeChecked();
-  });
-
-  it('keeps the other settings and marks when a mark is set', async () => {
-    const services = await openReader('toilets', {
-      themeMode: 'dark',
-      readArticleIds: ['periods'],
-    });
-
-    await pressRole('checkbox', "I've read this");
-
-    expect(readStoredTable(services, 'settings')).toEqual({
-      themeMode: 'dark',
-      readArticleIds: ['periods', 'toilets'],
-    });
-  });
+  expect(getCard('toilets')).toHaveTextContent(/absorbent/);
+  expect(screen.queryByText(getTitle('periods'))).toBeNull();
 });
 
-describe('related items', () => {
-  it('checks an item from the reader', async () => {
-    const services = await openReader('toilets');
+it('offers all articles when nothing matches', async () => {
+  await openList();
+  await typeText('Search articles', 'xylophone');
 
-    await pressRole('checkbox', 'Portable toilets');
+  await pressButton('Show all articles');
 
-    expect(readStoredTable(services, 'itemStates')).toEqual([
-      expect.objectContaining({ itemId: 'portable-toilets', checked: true }),
-    ]);
-  });
+  expect(getCard('periods')).toBeOnTheScreen();
+});
 
-  it('opens an article from an expanded bag item', async () => {
-    await renderApp({ profile: createProfile() });
-    await openTab('Bag');
-    await typeText('Search my bag', 'portable toilets');
-    await pressButton(/^Portable toilets/);
+it('offers every topic when the selected one has no match', async () => {
+  await openList();
+  await pressRole('radio', 'Hazards');
+  await typeText('Search articles', 'absorbent');
 
-    await pressButton(getTitle('toilets'));
+  await pressButton('Search every topic');
 
-    expect(
-      screen.getByRole('heading', { name: getTitle('toilets') })
-    ).toBeOnTheScreen();
-  });
+  expect(getCard('toilets')).toBeOnTheScreen();
+});
 
-  it('omits the link to the open article', async () => {
-    await openReader('toilets');
+it('opens the recommendation for the household', async () => {
+  await openList();
 
-    await pressButton(/^Portable toilets/);
+  await pressButton(/Yoru's pick for you/);
 
-    expect(
-      screen.queryByRole('button', { name: getTitle('toilets') })
-    ).toBeNull();
-  });
+  expect(
+    screen.getByRole('heading', { name: getTitle('pets') })
+  ).toBeOnTheScreen();
+});
 
-  it('opens another article from an item in the reader', async () => {
-    await openReader('toilets');
-    await pressButton(/^Portable toilets/);
+it('replaces the recommendation once everything is read', async () => {
+  await openList({ readArticleIds: ARTICLE_DEFINITIONS.map(({ id }) => id) });
 
-    await pressButton(getTitle('sheltering-at-home'));
+  expect(screen.getByText(/read all my picks/)).toBeOnTheScreen();
+});
 
-    expect(
-      screen.getByRole('heading', { name: getTitle('sheltering-at-home') })
-    ).toBeOnTheScreen();
-  });
+it('does not count an unknown stored id as read', async () => {
+  await openList({ readArticleIds: ['periods', 'removed-article'] });
+
+  expect(screen.getByText('1 of 21 read')).toBeOnTheScreen();
 });

@@ -1,16 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { PACKAGE_NOTICES } from '@/content/credits/licenseNotices';
-import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { createMemoryBackend } from '@/dev/fakes/FakeStorage';
-import { SAMPLE_DONATION_REPORTS } from '@/dev/scenarios/sampleDonationReports';
-import { version } from '@/package.json';
-import { OLD_TABLES, OLD_VOICE_FILES } from '@/test/backup/backupHelpers';
+import { OLD_TABLES } from '@/test/backup/backupHelpers';
 import { readStoredTable } from '@/test/createTestStore';
 import exportFixture from '@/test/fixtures/export-v1.json';
+import { openMore } from '@/test/openMore';
 import {
   advanceTime,
-  openTab,
   pressButton,
   renderApp,
   restartApp,
@@ -18,17 +13,6 @@ import {
 
 const FIXTURE_JSON = JSON.stringify(exportFixture);
 const RESTORE_LABEL = 'Restore from an exported file';
-
-/** Opens More with notifications allowed. `values` backs the storage and the voice files. */
-async function openMore(voiceFiles = OLD_VOICE_FILES) {
-  const values = new Map();
-  const services = createFakeServices(createMemoryBackend(values));
-  services.voiceFileStore.setFiles(voiceFiles);
-  await services.notifier.requestPermission();
-  await renderApp(OLD_TABLES, services);
-  await openTab('More');
-  return { services, values };
-}
 
 async function pickFile(services, content, buttonName = /^Import/) {
   services.filePicker.setFileContent(content);
@@ -199,55 +183,5 @@ describe('profile deletion', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn't be deleted/);
     expect(values).toEqual(oldValues);
-  });
-});
-
-describe('donation report', () => {
-  it('shows no amount without a report', async () => {
-    const { services } = await openMore();
-    services.donationReportSource.getReports = () => [];
-
-    await pressButton(/^Donation report/);
-
-    expect(screen.getByText('No donation has been made yet')).toBeOnTheScreen();
-    expect(screen.queryByText(/¥/)).toBeNull();
-  });
-
-  it('totals the reports and opens the latest receipt first', async () => {
-    const { services } = await openMore();
-    services.donationReportSource.getReports = () => SAMPLE_DONATION_REPORTS;
-
-    await pressButton(/^Donation report/);
-    expect(screen.getByText('¥65,700')).toBeOnTheScreen();
-    fireEvent.press(screen.getAllByRole('button', { name: /receipt/ })[0]);
-    await advanceTime();
-
-    expect(
-      screen.getByLabelText('Receipt for ¥7,800, October 2026')
-    ).toBeOnTheScreen();
-  });
-});
-
-describe('About', () => {
-  beforeEach(async () => {
-    await openMore();
-    await pressButton(/^About Sonaneko/);
-  });
-
-  it('shows the version and the medical disclaimer', () => {
-    expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
-    expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    [/^Sources/, '東京備蓄ナビ'],
-    [/^Typeface/, /PERMISSION & CONDITIONS/],
-    [/^Japanese voice/, /Creative Commons Attribution 4.0/],
-    [/^English voice/, /THE AUTHORS OF THIS WORK DISCLAIM/],
-    [/^Open-source libraries/, PACKAGE_NOTICES[0].name],
-  ])('opens %s', async (buttonName, expectedText) => {
-    await pressButton(buttonName);
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
