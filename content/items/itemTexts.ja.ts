@@ -31,15 +31,16 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'ぼでぃしーと うぇっとてぃっしゅ',
   },
   'opaque-bags': {
-    title: '中身の見えないごみ袋',
-    guide: 'におい対策にチャック袋も',
+    title: '透けないごみ袋',
+    guide: 'チャック袋も',
     reason:
       '避難所のごみ箱はみんなで使います。中が見えない袋なら、人目を気にせず捨てられます。',
-    keywords: 'なかみのみえないごみぶくろ',
+    keywords:
+      'すけないごみぶくろ なかみのみえないごみぶくろ 中身の見えないごみ袋',
   },
   'sanitary-shorts': {
     title: 'サニタリーショーツ',
-    guide: '自分に合うサイズを',
+    guide: '自分に合うサイズ',
     reason:
       '公的な備蓄では、サイズまでそろいません。服や寝具を洗えないときのモレを防げます。',
     keywords: 'せいり 生理',
@@ -60,27 +61,27 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'portable-bidet': {
     title: '携帯用ビデ',
-    guide: '穴をあけたボトルのふたでも',
+    guide: '穴あきのボトルのふたでも',
     reason: 'お風呂に入れなくても、少しの水でデリケートゾーンを洗えます。',
     keywords: 'けいたいようびで',
   },
   'toilet-paper': {
     title: 'トイレットペーパー',
-    guide: 'つぶしてポリ袋へ',
+    guide: 'つぶして袋へ',
     reason:
       'みんなで使うトイレでは、すぐになくなります。ティッシュの代わりにもなります。',
     keywords: 'てぃっしゅ',
   },
   'personal-alarm': {
     title: '防犯ブザー',
-    guide: 'すぐ引ける肩ベルトに',
+    guide: '肩ベルトにつける',
     reason:
-      '避難所には暗い場所や死角があります。声が出せないときも、引くだけでまわりに知らせられます。',
+      '避難所には暗い場所や死角があります。声が出せないときも、引くだけで人を呼べます。',
     keywords: 'ぼうはんぶざー',
   },
   headlamp: {
     title: 'ヘッドライト',
-    guide: '1人1つ、予備の電池も',
+    guide: '1人1つ、電池も',
     reason:
       '停電すると、割れたガラスが見えません。頭に着けるライトなら両手が使えます。',
     keywords: 'かいちゅうでんとう 懐中電灯 あかり',
@@ -99,11 +100,11 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'ぼでぃばっぐ きちょうひん',
   },
   helmet: {
-    title: 'ヘルメット・防災ずきん',
+    title: 'ヘルメット',
     guide: '1人1つ、バッグのそばに',
     reason:
-      '余震でも、かわらやガラス、看板が落ちてくることがあります。外に出る前にかぶりましょう。',
-    keywords: 'ぼうさいずきん',
+      '余震でも、かわらやガラス、看板が落ちてくることがあります。外に出る前に、ヘルメットか防災ずきんをかぶりましょう。',
+    keywords: 'ぼうさいずきん 防災ずきん',
   },
   'work-gloves': {
     title: '作業用手袋',
@@ -127,7 +128,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'warm-clothes': {
     title: '着替え',
-    guide: '長そで・長ズボン・靴下',
+    guide: '靴下・長袖・長ズボン',
     reason:
       '肌を出さない服はけがを防ぎ、冷える床でも体を守ります。季節ごとに入れかえましょう。',
     keywords: 'きがえ ふく ぼうかん',
@@ -140,15 +141,15 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'そこのあついくつ すにーかー',
   },
   'skin-care': {
-    title: 'スキンケアとリップ',
-    guide: '旅行用の小さいサイズ',
+    title: '化粧水とリップ',
+    guide: '旅行用サイズ',
     reason:
       '避難生活では肌が荒れがちで、ほしかったという女性の声が多いものです。いつものお手入れで、気持ちも落ち着きます。',
-    keywords: 'けしょうすい 化粧水 くりーむ',
+    keywords: 'けしょうすい すきんけあ くりーむ',
   },
   'dry-shampoo': {
     title: 'ドライシャンプーと髪ゴム',
-    guide: '小さいボトルで十分',
+    guide: '小さいボトルを',
     reason:
       '髪を洗えない日が続くと、気持ちも沈みます。水なしで、べたつきやにおいをおさえられます。',
     keywords: 'かみごむ へあごむ',
@@ -162,21 +163,21 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'prescription-medicine': {
     title: 'いつもの処方薬',
-    guide: '1週間分ほどの予備',
+    guide: '約1週間分の予備',
     reason:
       '災害のあとは、いつもの薬が手に入りにくくなります。手元に残す方法を、医師や薬剤師に相談しましょう。',
     keywords: 'しょほうやく くすり じびょう',
   },
   'common-medicine': {
     title: '痛み止めと常備薬',
-    guide: '鎮痛薬・胃腸薬・かぜ薬',
+    guide: '痛み・胃腸・かぜに',
     reason:
       '飲み慣れた薬があれば、診てもらえるまでの間をしのげます。選ぶときは薬剤師に相談を。',
     keywords: 'いたみどめ じょうびやく くすり',
   },
   'medicine-notebook': {
     title: 'お薬手帳の写し',
-    guide: '保険の資格がわかるものも',
+    guide: '保険の資格の控えも',
     reason: '薬の名前を覚えていなくても、医師や薬剤師に正確に伝えられます。',
     keywords: 'おくすりてちょう ほけんしょう',
   },
@@ -188,9 +189,9 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'first-aid-kit': {
     title: '救急セット',
-    guide: 'ばんそうこう・ガーゼ・体温計',
+    guide: '傷の手当てと体温計',
     reason:
-      'ガラスやがれきでの小さなけがは、自分で手当てできるようにしておきましょう。',
+      'ガラスやがれきでの小さなけがは、ばんそうこうやガーゼで手当てできるようにしておきましょう。',
     keywords: 'きゅうきゅうせっと ほうたい',
   },
   glasses: {
@@ -209,14 +210,14 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'maternal-handbook': {
     title: '母子健康手帳',
-    guide: '診察券とともに防水袋へ',
+    guide: '診察券も一緒に、防水袋へ',
     reason:
       'はじめて会う医師や助産師にも、妊娠の経過や子どもの記録をすぐに伝えられます。',
     keywords: 'ぼしけんこうてちょう ぼしてちょう 母子手帳',
   },
   'liquid-formula': {
     title: '液体ミルク',
-    guide: '赤ちゃん1人1日6回',
+    guide: '乳児1人1日6回',
     reason:
       'お湯も調乳もいりません。未開封なら常温で6〜12か月もちます。飲み残しは捨ててください。',
     keywords: 'えきたいみるく',
@@ -230,34 +231,34 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'disposable-bottles': {
     title: '使い捨て哺乳びん',
-    guide: '授乳1回に1つ。紙コップでも',
+    guide: '授乳1回に1つ',
     reason:
       '水がないと、哺乳びんを洗えません。使い捨てのびんや紙コップなら衛生的です。',
     keywords: 'つかいすてほにゅうびん かみこっぷ',
   },
   'baby-wipes': {
     title: 'おしりふき',
-    guide: 'ノンアルコールのものを',
+    guide: 'アルコールのないもの',
     reason: 'お風呂に入れなくても、敏感な肌を清潔に保てます。大人も使えます。',
     keywords: 'あかちゃん',
   },
   'baby-food': {
-    title: 'ベビーフード・おやつ',
+    title: '離乳食・おやつ',
     guide: '子ども1人1日3食',
     reason:
       '慣れない味は食べてくれないことがあり、アレルギー対応の食品も不足します。食べ慣れたものを。',
-    keywords: 'りにゅうしょく 離乳食',
+    keywords: 'りにゅうしょく べびーふーど',
   },
   'nursing-cape': {
-    title: '授乳ケープと母乳パッド',
-    guide: '大きめのストールでも',
+    title: '授乳ケープ・パッド',
+    guide: 'ストールでも',
     reason:
       '避難所に授乳できる場所がないこともあります。ケープがあれば、その場で授乳できます。',
-    keywords: 'じゅにゅうけーぷ ぼにゅうぱっど',
+    keywords: 'じゅにゅうけーぷ ぼにゅうぱっど 母乳パッド',
   },
   'care-food': {
     title: '介護食',
-    guide: '1日3食。特別な食事は家に2週間分',
+    guide: '特別な食事は家に2週間分',
     reason:
       '配られる食事は、かんだり飲みこんだりしにくいことがあります。食べ慣れたやわらかい食品と、とろみ剤を。',
     keywords: 'かいごしょく おかゆ とろみ',
@@ -278,7 +279,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'help-card': {
     title: 'ヘルプカードと避難計画',
-    guide: '記入して本人が持つ',
+    guide: '記入して本人に',
     reason:
       'はぐれてしまっても、必要な手助けと連絡先を、まわりの人に伝えられます。',
     keywords: 'ひなんけいかく',
@@ -299,23 +300,23 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'pet-carrier': {
     title: 'キャリーとリード',
-    guide: 'バッグのそばに置く',
+    guide: 'バッグのそばに',
     reason:
       '避難所では、ケージで過ごすのが基本です。今から慣らしておき、健康の記録や、飼い主と写った写真も入れましょう。',
     keywords: 'けーじ ぺっと',
   },
   'pet-toilet-supplies': {
     title: 'ペットシーツ・猫砂',
-    guide: '処理用の袋も入れて',
+    guide: '処理用の袋も',
     reason:
       '避難所では、飼い主が排せつの世話をします。清潔にできると、まわりの人とも過ごしやすくなります。',
     keywords: 'ねこすな といれ',
   },
   'drinking-water': {
     title: '飲み水',
-    guide: '1人1日3Lが目安',
+    guide: '1人1日3L',
     reason:
-      '水道は何日も止まることがあります。重いので、バッグには少しだけ。残りは家に置きましょう。',
+      '水道は何日も止まることがあります。重いので、バッグには少しだけ。残りは家に。',
     keywords: 'のみみず いんりょうすい 飲料水',
   },
   'ready-to-eat-food': {
@@ -327,28 +328,28 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   'power-bank': {
     title: 'モバイルバッテリー',
-    guide: '充電して、ケーブルも',
+    guide: 'ケーブルも。満充電で',
     reason:
       '情報を集めるのも、家族と連絡をとるのもスマホです。停電中も使えるようにしておきましょう。',
     keywords: 'じゅうでんき 充電器 でんち',
   },
   cash: {
     title: '現金と小銭',
-    guide: '千円札と10円玉',
+    guide: '千円札と硬貨',
     reason:
       '停電すると、カードやスマホで払えないことがあります。公衆電話には10円玉が役立ちます。',
     keywords: 'げんきん こぜに おかね',
   },
   'id-copies': {
-    title: '身分証の写しと連絡先',
-    guide: '紙に書いて防水袋へ',
+    title: '身分証と連絡先',
+    guide: '紙の写しを、防水袋へ',
     reason:
       'スマホが使えなくても、財布をなくしても、身元と家族の連絡先がわかります。',
     keywords: 'みぶんしょう れんらくさき こぴー',
   },
   radio: {
     title: '携帯ラジオ',
-    guide: 'AM・FM対応、予備の電池も',
+    guide: 'AM・FM両対応。電池も',
     reason:
       '通信が止まっても、確かな情報が入ります。スマホの電池も節約できます。',
     keywords: 'けいたいらじお',

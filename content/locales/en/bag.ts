@@ -37,12 +37,12 @@ export const bagEn = {
   },
   celebration: {
     title: 'Your bag is ready!',
-    message_one: 'You packed it. I am so proud of you.',
-    message_other: 'All {{count}} items, one at a time. I am so proud of you.',
+    message_one: 'You packed it.\nI am so proud of you.',
+    message_other: 'All {{count}} items, one at a time.\nI am so proud of you.',
     storageTitle: 'Keep it where you can see it',
-    storageDescription: 'Somewhere you can grab it on the way out',
+    storageDescription: 'Easy to grab on the way out',
     reviewTitle: "I'll keep an eye on it",
-    reviewDescription: "We'll check dates and batteries every 3 months",
+    reviewDescription: 'A quick check every 3 months',
   },
   review: {
     title: 'Bag check',
@@ -57,7 +57,7 @@ export const bagEn = {
     steps: {
       expiry: {
         title: 'Expiry dates',
-        description: 'Look at food, water and medicine',
+        description: 'Food, water and medicine',
       },
       batteries: {
         title: 'Batteries',
@@ -65,7 +65,7 @@ export const bagEn = {
       },
       season: {
         title: 'Season and sizes',
-        description: 'Clothes and sizes that fit the months ahead',
+        description: 'Clothes for the months ahead',
       },
       household: {
         title: 'Your household',
@@ -95,7 +95,7 @@ export const bagEn = {
     },
     more: '+ {{count}} more',
     privateTitle: 'Kept off the picture',
-    privateDescription: 'Personal items appear only if you choose them.',
+    privateDescription: 'Personal items show only if you pick them',
     failed: "The picture couldn't be shared.",
     asText: 'Share as text',
     text: "I've packed {{checkedCount}} of {{totalCount}} items in my go-bag with Sonaneko.",

@@ -37,7 +37,7 @@ export const commonEn = {
   launch: {
     loading: 'Opening your bag…',
     storage: {
-      title: "I can't open your bag just now",
+      title: "I can't open your bag",
       message:
         "Your saved data couldn't be read. Nothing has been erased. Try again, or restart the phone.",
     },
@@ -50,7 +50,7 @@ export const commonEn = {
   },
   storage: {
     readFailed: "Some saved data couldn't be read. Nothing has been erased.",
-    writeFailed: "Changes aren't saved yet. Check your free space.",
+    writeFailed: "Changes aren't saved yet.\nCheck your free space.",
     corrupt: 'Part of your saved data was damaged. Everything else was kept.',
     changeRefused:
       "That change wasn't made, so that your saved data stays safe.",

@@ -7,12 +7,12 @@ export const homeEn = {
     },
     speech: {
       unavailable: "I can't see inside your bag just now.",
-      firstDay: "Let's start with just one thing. I'll help.",
-      pending: 'Just one thing today. Shall we find it together?',
-      resumed: 'Good to see you. One at a time is fine.',
-      done: "Well done! That's one less worry.",
-      complete: 'All packed. You can rest a little easier.',
-      reviewDue: "It's been a while. Shall we look inside?",
+      firstDay: "Just one thing to start.\nI'll help.",
+      pending: "Just one thing today.\nLet's find it together.",
+      resumed: 'Good to see you.\nOne at a time is fine.',
+      done: "Well done!\nThat's one less worry.",
+      complete: 'All packed.\nRest a little easier.',
+      reviewDue: "It's been a while.\nShall we look inside?",
       empty: "There's nothing on your list.",
     },
     todayCaption: "Today's one thing",
@@ -45,7 +45,7 @@ export const homeEn = {
     },
     unavailable: {
       title: "Today's item is waiting",
-      description: 'Tap to read your saved data again.',
+      description: 'Tap to load it again',
     },
     expired_one: '{{count}} item has expired',
     expired_other: '{{count}} items have expired',
@@ -53,12 +53,12 @@ export const homeEn = {
     expiring_other: '{{count}} items expire soon',
     expiryDescription: 'See what to replace',
     setup: {
-      title: 'Check my emergency set-up',
-      description: 'Add someone to text when it matters',
+      title: 'My emergency set-up',
+      description: 'Add someone to text for help',
     },
     comfort: {
       title: 'Rest with Yoru',
-      description: 'Stroke Yoru for a song or a slow breath',
+      description: 'A song, or a slow breath',
     },
   },
 };

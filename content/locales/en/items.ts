@@ -47,7 +47,7 @@ export const itemsEn = {
   },
   item: {
     packAmount: 'Pack {{amount}}',
-    locations: { bag: 'In the bag', home: 'At home, for a week' },
+    locations: { bag: 'In the bag', home: 'At home, 1 week' },
     publicGuide: 'From public guidance',
     ownGuide: "Sonaneko's own guide",
     notApplicable: 'Not applicable',
@@ -66,10 +66,10 @@ export const itemsEn = {
   customItem: {
     addTitle: 'Add my own item',
     editTitle: 'Edit my item',
-    description: "Anything you couldn't do without",
+    description: 'Anything else you rely on',
     name: 'Name',
     quantity: 'Quantity (optional)',
-    quantityPlaceholder: '2 packs',
+    quantityPlaceholder: 'e.g. 2 packs',
     category: 'Category',
     emptyName: 'Enter a name for the item.',
     saved: 'Saved under {{category}}.',
@@ -87,14 +87,14 @@ export const itemsEn = {
     dayLabel: 'Day (optional)',
     dayPlaceholder: 'End of the month',
     invalidDay: 'Enter a day in that month, or leave it empty.',
-    preview: 'Good through {{date}}',
+    preview: 'Good until {{date}}',
     flags: {
       valid: 'Until {{date}}',
       expiring: 'Expires {{date}}',
       expired: 'Expired {{date}}',
     },
     listTitle: 'Expiry dates',
-    listDescription: 'Everything with a date, soonest first',
+    listDescription: 'Every date, soonest first',
     groups: { expired: 'Expired', expiring: 'Within 30 days', valid: 'Later' },
     empty: {
       title: 'No dates yet',

@@ -19,7 +19,7 @@ export const profileEn = {
       displayName: {
         label: 'Name',
         title: 'What shall I call you?',
-        hint: "It also signs your “I'm safe” and “Help” texts, so use a name your family knows.",
+        hint: "Your name signs your “I'm safe” and “Help” texts, so use one your family knows.",
       },
       reminderTime: {
         label: 'Daily reminder',
@@ -94,7 +94,7 @@ export const profileEn = {
       caption_one: '{{count}} item, chosen for you',
       caption_other: '{{count}} items, chosen for you',
       title: "Here's your bag, {{name}}",
-      speech: 'I put these first. One a day is plenty.',
+      speech: 'I put these first.\nOne a day is plenty.',
       start: "See today's item",
       reasons: {
         pregnancy: "Because you're expecting",

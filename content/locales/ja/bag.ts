@@ -3,26 +3,25 @@ import type { JapaneseTranslation } from '../JapaneseTranslation';
 
 export const bagJa: JapaneseTranslation<typeof bagEn> = {
   bag: {
-    title: 'わたしのバッグ',
+    title: '防災バッグ',
     progress: '{{totalCount}}品中 {{checkedCount}}品',
     progressWithWeight: '{{totalCount}}品中 {{checkedCount}}品・約{{weight}}kg',
     checklist: 'チェックリスト',
     shoppingTab: '買いもの・{{itemCount}}',
-    search: 'バッグの中をさがす',
-    nextUp: '次にそろえるもの',
+    search: '持ちものをさがす',
+    nextUp: '次に入れるもの',
     results: '検索結果',
     categoryNotApplicable: 'いまの家族構成では対象外',
     noMatch: {
       title: 'リストにありません',
-      message:
-        '「{{query}}」は見つかりませんでした。必要なものなら、追加しておきましょう。',
+      message: '「{{query}}」は見つかりません。\n必要なら、追加しましょう。',
       action: '自分で追加する',
     },
     weight: {
       title: '全部入れると約{{weight}}kg',
       guide: '女性が持てる目安は{{weight}}kg',
       pregnancyGuide: '妊娠中に持てる目安は{{weight}}kg',
-      over: 'ひとりで持つには重めです。家族と分けるか、重いものは2つめのバッグに入れて家に置きましょう。',
+      over: 'ひとりで持つには重めです。家族と分けるか、重いものは別のバッグで家に置きましょう。',
       note: 'そなねこ独自の概算です。自分で追加したもの、靴、ヘルメット、ペットのキャリーは含みません。',
     },
   },
@@ -33,23 +32,22 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
     textLine: '{{title}}（{{quantity}}）',
     empty: {
       title: '買うものはありません',
-      message: 'チェックを外したものや、入れかえるものがここに並びます。',
+      message: 'チェックを外したものや、\n入れかえるものが並びます。',
       action: 'チェックリストを見る',
     },
   },
   celebration: {
     title: 'バッグが完成！',
-    message_other:
-      '{{count}}品、ぜんぶそろったね。\nほんとうによくがんばったよ。',
+    message_other: '{{count}}品、ぜんぶそろったね。\nほんとうにがんばったよ。',
     storageTitle: '目につく場所に置こう',
-    storageDescription: '逃げるときに、すぐ持ち出せる所へ',
+    storageDescription: 'すぐ持ち出せるところに',
     reviewTitle: 'ヨルが見守るよ',
-    reviewDescription: '3か月ごとに、期限と電池を点検しよう',
+    reviewDescription: '3か月ごとに期限と電池を点検',
   },
   review: {
     title: 'バッグの点検',
     description: '3か月ごとに、期限・電池・サイズを確認',
-    progress: '{{totalCount}}項目中 {{doneCount}}項目を確認',
+    progress: '{{totalCount}}項目中 {{doneCount}}項目',
     nextDate: '次の点検：{{date}}',
     finish: '点検を終える',
     finished: 'おつかれさま。次の点検は{{date}}です。',
@@ -60,11 +58,11 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
       expiry: { title: '期限', description: '食品・水・薬の日付を見る' },
       batteries: {
         title: '電池',
-        description: 'スイッチを入れて確かめ、充電する',
+        description: '動くか確かめて、充電する',
       },
       season: {
         title: '季節とサイズ',
-        description: 'これからの季節と、成長に合う服に入れかえる',
+        description: '季節と成長に合う服にする',
       },
       household: {
         title: '家族構成',
@@ -78,7 +76,7 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
       },
       backup: {
         title: 'データの書き出し',
-        description: '個人情報を含むので、大切に保管してください',
+        description: '個人情報を含みます。\n大切に保管してください。',
         action: 'データを書き出す',
       },
     },
@@ -93,7 +91,7 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
     },
     more: 'ほか{{count}}品',
     privateTitle: '画像にのせていないもの',
-    privateDescription: 'プライベートなものは、選んだときだけのせます。',
+    privateDescription: 'プライベートなものは、\n選んだときだけのせます。',
     failed: '画像をシェアできませんでした。',
     asText: '文章で送る',
     text: 'そなねこで、防災バッグの{{totalCount}}品中{{checkedCount}}品をそろえました。',

@@ -42,7 +42,7 @@ export const commonJa: JapaneseTranslation<typeof commonEn> = {
     storage: {
       title: 'バッグを開けませんでした',
       message:
-        '保存したデータを読みこめませんでした。データは消えていません。もう一度試すか、スマホを再起動してください。',
+        '保存データを読みこめません。\nデータは消えていません。\nもう一度試すか、\nスマホを再起動してください。',
     },
     render: {
       title: '画面を開けませんでした',
@@ -53,9 +53,8 @@ export const commonJa: JapaneseTranslation<typeof commonEn> = {
     },
   },
   storage: {
-    readFailed: '一部のデータを読みこめませんでした。データは消えていません。',
-    writeFailed:
-      '最新の変更をまだ保存できていません。スマホの空き容量を確認してください。',
+    readFailed: '一部を読みこめません。\nデータは消えていません。',
+    writeFailed: 'まだ保存できていません。\n空き容量をご確認ください。',
     corrupt: '保存データの一部が壊れていました。ほかのデータは残っています。',
     changeRefused: '保存済みのデータを守るため、この変更は行いませんでした。',
   },

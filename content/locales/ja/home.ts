@@ -24,14 +24,14 @@ export const homeJa: JapaneseTranslation<typeof homeEn> = {
     customReason: 'あなたが自分で追加した、大切なものです。',
     gotIt: '用意できた',
     tomorrow: 'あしたは「{{item}}」',
-    streak: '日れんぞく',
+    streak: '連続日数',
     streakLabel_other: '{{count}}日れんぞく',
     bestStreak: '最高 {{count}}日',
     packed: 'そろった',
     complete: {
       caption: 'ぜんぶそろいました',
       title: 'バッグは準備万端',
-      message: '3か月ごとに、期限と電池をいっしょに点検しましょう。',
+      message: '3か月ごとに、期限と電池を\nいっしょに点検しましょう。',
       action: '早めに点検する',
     },
     reviewDue: {
@@ -46,11 +46,11 @@ export const homeJa: JapaneseTranslation<typeof homeEn> = {
       description: 'リストに戻すか、自分で追加できます',
     },
     unavailable: {
-      title: 'きょうのひとつを表示できません',
+      title: 'バッグを開けません',
       description: 'タップして、もう一度読みこむ',
     },
     expired_other: '期限切れが{{count}}品あります',
-    expiring_other: 'もうすぐ期限のものが{{count}}品',
+    expiring_other: '期限の近いものが{{count}}品',
     expiryDescription: '入れかえるものを見る',
     setup: {
       title: '緊急時の準備をチェック',

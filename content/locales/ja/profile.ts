@@ -7,7 +7,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       household: {
         label: '家族構成',
         title: 'だれと\n暮らしてる？',
-        hint: 'はじめまして、ヨルだよ。あてはまるものを全部選んでね。',
+        hint: 'はじめまして、ヨルだよ。\nいくつでも選んでね。',
       },
       topWorry: {
         label: 'いちばんの心配',
@@ -17,30 +17,30 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       periodTracking: {
         label: '生理の記録',
         title: '生理の記録を\nつける？',
-        hint: '次の生理が近づいたら、バッグのナプキンが足りるか聞くね。',
+        hint: '次の生理が近づいたら、\nナプキンが足りるか聞くね。',
       },
       displayName: {
         label: '名前',
         title: 'なんて\n呼べばいい？',
-        hint: '「無事です」「助けて」のSMSにも入るよ。家族にわかる名前にしてね。',
+        hint: '「無事です」などのSMSに使うよ。\n家族にわかる名前にしてね。',
       },
       reminderTime: {
         label: '毎日のお知らせ',
         title: '何時に\n知らせる？',
-        hint: 'お知らせは1日1回。その日の分が済んでいたら送らないよ。',
+        hint: 'お知らせは1日1回。\n用意できた日は送らないよ。',
       },
     },
     household: {
       alone: 'ひとり暮らし',
       partner: 'パートナー',
       children: '子ども',
-      parents: '親・介護が必要な人',
+      parents: '親・介護中の家族',
       pets: 'ペット',
       pregnant: '妊娠中',
     },
     counts: {
       children: '子どもの人数',
-      parents: '親・介護が必要な人の数',
+      parents: '親・介護の人数',
       pets: 'ペットの数',
     },
     worries: {
@@ -60,8 +60,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
       on: { title: '記録する', description: '日付だけを、ワンタップで' },
       off: { title: '今はしない', description: 'あとから変えられます' },
       privacyNote: '記録はこのスマホの中だけ。通知に「生理」とは表示しません。',
-      pregnancyNote:
-        '妊娠中はお休みするね。産後のために、オンにしておくこともできるよ。',
+      pregnancyNote: '妊娠中はお休みするね。\n産後のためにオンでもいいよ。',
     },
     nameLabel: 'あなたの名前',
     nameHint: 'ニックネームでもOK。{{max}}文字まで。',
@@ -71,7 +70,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     errors: {
       noHousehold: 'ひとつ以上選んでください。',
       noWorry: 'いちばん近いものを選んでください。',
-      emptyName: '家族にわかる名前を入力してください。',
+      emptyName: '名前を入力してください。',
       longName: '{{max}}文字以内で入力してください。',
     },
   },
@@ -83,7 +82,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     reveal: {
       caption_other: 'あなたに合わせた{{count}}品',
       title: '{{name}}さんの\nバッグリスト',
-      speech: 'まずはここから。\n1日ひとつで十分だよ。',
+      speech: 'まずはここから。\n1日ひとつでいいよ。',
       start: 'はじめる',
       reasons: {
         pregnancy: '妊娠中だから',

@@ -83,7 +83,7 @@ it.each([
   await renderApp({ profile, contacts });
 
   expect(
-    screen.queryAllByRole('button', { name: /Check my emergency set-up/ })
+    screen.queryAllByRole('button', { name: /My emergency set-up/ })
   ).toHaveLength(linkCount);
 });
 
