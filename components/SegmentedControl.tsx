@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
   return (
     <View
       role="radiogroup"
@@ -43,6 +45,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !isStacked && styles.equalWidth,
               isSelected && { backgroundColor: colors.primary },
             ]}
           >
@@ -64,11 +67,13 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: 26, borderWidth: 1, padding: 3 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE - 4,
     borderRadius: 22,
     paddingHorizontal: 6,
     paddingVertical: 4,
     justifyContent: 'center',
   },
+  equalWidth: { flexBasis: 0 },
 });

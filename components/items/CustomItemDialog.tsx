@@ -131,5 +131,10 @@ export function CustomItemDialog({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   categories: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  category: { paddingHorizontal: 12, maxWidth: '100%' },
+  category: {
+    flexGrow: 1,
+    minWidth: '40%',
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+  },
 });

@@ -44,7 +44,6 @@ export function ItemDetails({
       {note ? (
         <Notice icon="note-text-outline" tone="accent" text={note} />
       ) : null}
-      <RelatedArticles itemId={item.id} />
       {isApplicable(item, household) && (
         <View style={styles.actions}>
           <ExpiryButton item={item} style={styles.wideButton} />
@@ -68,6 +67,7 @@ export function ItemDetails({
           />
         </View>
       )}
+      <RelatedArticles itemId={item.id} />
       {isNoteOpen && (
         <NoteDialog
           item={item}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 import { ChoiceChip } from '../ChoiceChip';
 
@@ -31,6 +32,7 @@ export function MonthPicker({
 }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const isStacked = useIsStacked();
   const [initialYear] = useState(value.year);
   const [yearList, setYearList] = useState<ScrollView | null>(null);
   const years = Array.from(
@@ -57,9 +59,10 @@ export function MonthPicker({
             isSelected={year === value.year}
             onPress={() => onChange({ ...value, year })}
             onLayout={({ nativeEvent }) => {
-              if (year !== initialYear) return;
+              // The previous year stays visible before the initial one.
+              if (year !== initialYear - 1) return;
               yearList?.scrollTo({
-                x: nativeEvent.layout.x - 24,
+                x: nativeEvent.layout.x,
                 animated: false,
               });
             }}
@@ -79,7 +82,7 @@ export function MonthPicker({
             label={formatDate(new Date(value.year, month - 1), 'month')}
             isSelected={month === value.month}
             onPress={() => onChange({ ...value, month })}
-            style={styles.month}
+            style={[styles.month, isStacked && styles.wideMonth]}
           />
         ))}
       </View>
@@ -92,5 +95,6 @@ const styles = StyleSheet.create({
   years: { gap: 6 },
   year: { paddingHorizontal: 12 },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  month: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 4 },
+  month: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: 4 },
+  wideMonth: { flexBasis: '30%' },
 });

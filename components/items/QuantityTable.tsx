@@ -7,6 +7,7 @@ import { formatQuantity } from '@/content/items/formatQuantity';
 import type { StorageLocation } from '@/content/items/ItemDefinition';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 import { selectHousehold } from '@/store/selectors';
 
 import { AppText } from '../AppText';
@@ -19,6 +20,7 @@ export function QuantityTable({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isStacked = useIsStacked();
   const household = useAppStore(selectHousehold);
   const { quantity } = item;
   if (!quantity) return null;
@@ -27,12 +29,16 @@ export function QuantityTable({
     ? ['bag', 'home']
     : ['bag'];
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, !isStacked && styles.row]}>
       {locations.map(location => (
         <View
           key={location}
           accessible
-          style={[styles.cell, { backgroundColor: colors.background }]}
+          style={[
+            styles.cell,
+            !isStacked && styles.column,
+            { backgroundColor: colors.background },
+          ]}
         >
           <AppText variant="caption" color="onSurfaceVariant">
             {t(`item.locations.${location}`)}
@@ -54,6 +60,8 @@ export function QuantityTable({
 }
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'row', gap: 8 },
-  cell: { flex: 1, borderRadius: 14, padding: 12 },
+  table: { gap: 8 },
+  row: { flexDirection: 'row' },
+  cell: { borderRadius: 14, padding: 10 },
+  column: { flex: 1 },
 });

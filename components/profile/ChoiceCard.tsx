@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from '../AppText';
 import { TouchableCard } from '../Card';
@@ -31,6 +31,7 @@ export function ChoiceCard({
 }: ChoiceCardProps): ReactElement {
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const iconTone = isSelected
     ? { container: colors.primary, foreground: colors.onPrimary }
     : 'primary';
@@ -44,7 +45,7 @@ export function ChoiceCard({
       style={[
         styles.card,
         isTile && styles.tile,
-        isCompact && styles.compactCard,
+        isCompact && !isStacked && styles.compactCard,
         { borderColor: isSelected ? colors.primary : colors.surface },
       ]}
     >

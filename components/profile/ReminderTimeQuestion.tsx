@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { useIsStacked } from '@/hooks/useLayoutMode';
+
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ChoiceChip } from '../ChoiceChip';
@@ -17,6 +19,7 @@ export function ReminderTimeQuestion({
   onChange,
 }: QuestionProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const [hour = 0, minute = 0] = draft.reminderTime.split(':').map(Number);
 
   function setTime(...parts: [hour: number, minute: number]): void {
@@ -43,7 +46,7 @@ export function ReminderTimeQuestion({
             label={reminderTime}
             isSelected={draft.reminderTime === reminderTime}
             onPress={() => onChange({ reminderTime })}
-            style={styles.preset}
+            style={[styles.preset, isStacked && styles.widePreset]}
           />
         ))}
       </View>
@@ -71,4 +74,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   preset: { flexGrow: 1, paddingHorizontal: 6 },
+  widePreset: { flexBasis: '40%' },
 });

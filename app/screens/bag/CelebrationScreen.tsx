@@ -15,10 +15,11 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { MASCOT_COLORS } from '@/constants/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { selectProgress } from '@/store/selectors';
 
 import { Confetti } from './components/Confetti';
@@ -28,23 +29,27 @@ export function CelebrationScreen(): ReactElement {
   const { colors } = useAppTheme();
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   const discSize = useIsCompact() ? 150 : 240;
   const { totalCount } = useAppStore(selectProgress);
   useEffect(() => {
     haptics.playSuccess();
   }, [haptics]);
 
+  const shareButton = (
+    <Button
+      label={t('common.share')}
+      icon="share-variant"
+      variant="tonal"
+      onPress={() => navigation.navigate('ShareCard')}
+    />
+  );
   return (
     <Screen
       header={<StatusBarInset backgroundColor={colors.headerBackground} />}
       footer={
         <>
-          <Button
-            label={t('common.share')}
-            icon="share-variant"
-            variant="tonal"
-            onPress={() => navigation.navigate('ShareCard')}
-          />
+          {!isStacked && shareButton}
           <Button
             label={t('common.done')}
             onPress={() => navigation.goBack()}
@@ -66,11 +71,16 @@ export function CelebrationScreen(): ReactElement {
               variant="title"
               color="onHeader"
               isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.title}
             >
               {t('celebration.title')}
             </AppText>
-            <AppText color="onHeader" isCentered>
+            <AppText
+              color="onHeader"
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t('celebration.message', { count: totalCount })}
             </AppText>
           </View>
@@ -89,12 +99,13 @@ export function CelebrationScreen(): ReactElement {
           />
           <ReviewDateTag />
         </Card>
+        {isStacked && shareButton}
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', paddingTop: 40, gap: 4 },
+  hero: { alignItems: 'center', paddingTop: 40, paddingBottom: 6, gap: 4 },
   title: { marginTop: 16 },
 });

@@ -20,7 +20,7 @@ import { useShareCard } from './hooks/useShareCard';
 
 /** The header, the footer and the insets, which the preview leaves free. */
 const CHROME_HEIGHT = 240;
-const MIN_CARD_WIDTH = 252;
+const MIN_CARD_WIDTH = 225;
 
 export function ShareCardScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 interface CardHeadingProps {
   badge: ReactNode;
@@ -16,14 +17,20 @@ export function CardHeading({
   title,
   titleTestID,
 }: CardHeadingProps): ReactElement {
+  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   return (
     <View style={styles.row}>
-      {badge}
+      {!isStacked && badge}
       <View style={styles.text}>
         <AppText variant="captionBold" color="primary">
           {caption}
         </AppText>
-        <AppText testID={titleTestID} role="heading" variant="heading">
+        <AppText
+          testID={titleTestID}
+          role="heading"
+          variant={isCompact ? 'subheading' : 'heading'}
+        >
           {title}
         </AppText>
       </View>

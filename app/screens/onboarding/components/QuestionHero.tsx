@@ -6,10 +6,11 @@ import { AppText } from '@/components/AppText';
 import { MascotDisc } from '@/components/mascot/MascotDisc';
 import type { MascotPose } from '@/components/mascot/poses';
 import { TiltedBand, useWedgeHeight } from '@/components/screen/TiltedBand';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { QUESTIONS } from '@/domain/profileDraft';
 import type { Question } from '@/domain/profileDraft';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 const POSES: Record<Question, MascotPose> = {
   household: 'idle',
@@ -26,7 +27,9 @@ export function QuestionHero({
 }): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const wedgeHeight = useWedgeHeight();
+  const mascotSize = isCompact ? 104 : 124;
   const title = t(`profile.questions.${question}.title`);
   useAnnouncement(title);
   return (
@@ -34,7 +37,11 @@ export function QuestionHero({
       <TiltedBand>
         <View style={styles.row}>
           <View style={styles.text}>
-            <AppText variant="caption" color="onHeader">
+            <AppText
+              variant="caption"
+              color="onHeader"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t('onboarding.step', {
                 step: QUESTIONS.indexOf(question) + 1,
                 total: QUESTIONS.length,
@@ -44,13 +51,16 @@ export function QuestionHero({
               role="heading"
               variant={isCompact ? 'heading' : 'title'}
               color="onHeader"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {title}
             </AppText>
           </View>
-          <View style={{ marginBottom: 12 - wedgeHeight }}>
-            <MascotDisc pose={POSES[question]} size={isCompact ? 104 : 136} />
+          <View style={{ marginBottom: isStacked ? -32 : 12 - wedgeHeight }}>
+            <MascotDisc
+              pose={POSES[question]}
+              size={isStacked ? 64 : mascotSize}
+            />
           </View>
         </View>
       </TiltedBand>
@@ -59,6 +69,6 @@ export function QuestionHero({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   text: { flex: 1, alignSelf: 'flex-start', marginBottom: -14 },
 });

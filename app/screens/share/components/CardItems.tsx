@@ -34,8 +34,8 @@ export function CardItems({ items, scale }: CardItemsProps): ReactElement {
       width: (isGrid ? 152 : 312) * scale,
       height: 44 * scale,
       borderRadius: 15 * scale,
-      paddingHorizontal: 8 * scale,
-      gap: (isGrid ? 6 : 10) * scale,
+      paddingHorizontal: (isGrid ? 6 : 8) * scale,
+      gap: (isGrid ? 5 : 10) * scale,
     },
   ];
   return (
@@ -45,7 +45,7 @@ export function CardItems({ items, scale }: CardItemsProps): ReactElement {
           <IconBadge
             icon={item.icon}
             tone={TONES.light[CATEGORY_APPEARANCE[item.category].tone]}
-            size={30 * scale}
+            size={(isGrid ? 28 : 30) * scale}
           />
           <CardText
             size={(isGrid ? 11.5 : 15) * scale}
