@@ -47,6 +47,12 @@ const DEVICE_MODULES = [
 const RESTRICTED_IMPORTS = [
   { name: 'date-fns', message: 'Import date-fns functions by subpath.' },
   { name: '@expo/vector-icons', message: 'Import one icon font by subpath.' },
+  {
+    name: 'react-native-paper',
+    importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+    message:
+      "Paper's Babel plugin has no mapping for it, so it loads every Paper component.",
+  },
   ...DEVICE_MODULES.map(name => ({
     name,
     message: 'Only services/device/ imports a device module.',

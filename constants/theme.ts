@@ -1,8 +1,4 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  configureFonts,
-} from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import { PALETTES, TONES } from './colors';
@@ -11,7 +7,8 @@ import { FONT_FAMILIES } from './typography';
 
 type ColorScheme = keyof typeof PALETTES;
 
-export interface AppTheme extends MD3Theme {
+/** PaperProvider supplies the remaining fields of MD3Theme. */
+export interface AppTheme extends Pick<MD3Theme, 'dark' | 'fonts'> {
   colors: MD3Theme['colors'] & Palette;
   tones: Record<ToneName, Tone>;
 }
@@ -24,10 +21,10 @@ const fonts = configureFonts({
   },
 });
 
-function createTheme(baseTheme: MD3Theme, scheme: ColorScheme): AppTheme {
+function createTheme(scheme: ColorScheme): AppTheme {
   const palette = PALETTES[scheme];
   return {
-    ...baseTheme,
+    dark: scheme === 'dark',
     fonts,
     tones: TONES[scheme],
     colors: {
@@ -58,6 +55,6 @@ function createTheme(baseTheme: MD3Theme, scheme: ColorScheme): AppTheme {
 }
 
 export const THEMES: Record<ColorScheme, AppTheme> = {
-  light: createTheme(MD3LightTheme, 'light'),
-  dark: createTheme(MD3DarkTheme, 'dark'),
+  light: createTheme('light'),
+  dark: createTheme('dark'),
 };

@@ -6,7 +6,7 @@ export interface SnackbarAction {
   onPress: () => void;
 }
 
-interface SnackbarMessage {
+export interface SnackbarMessage {
   text: string;
   actions?: SnackbarAction[];
 }
