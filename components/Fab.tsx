@@ -1,38 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
 
-import type { IconName } from '@/constants/icons';
-import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
-import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 
-import { Icon } from './Icon';
+import { PaperFab } from './PaperFab';
+import type { FabProps } from './PaperFab';
 
-const FAB_THEME = { fonts: { labelLarge: TEXT_STYLES.subheading } };
-
-interface FabProps {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
+/**
+ * An extended floating action button, for the `fab` prop of Screen. Paper's
+ * FAB is slow to evaluate, so the first frame does not refer to it.
+ */
+export function Fab(props: FabProps): ReactElement | null {
+  return useIsFirstFrame() ? null : <PaperFab {...props} />;
 }
-
-/** An extended floating action button, for the `fab` prop of Screen. */
-export function Fab({ icon, label, onPress }: FabProps): ReactElement {
-  const { colors } = useAppTheme();
-  return (
-    <FAB
-      icon={({ color, size }) => <Icon name={icon} color={color} size={size} />}
-      label={label}
-      labelMaxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      animated={false}
-      color={colors.onPrimary}
-      theme={FAB_THEME}
-      onPress={onPress}
-      style={[styles.fab, { backgroundColor: colors.primary }]}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  fab: { alignSelf: 'flex-end', borderRadius: 18 },
-});

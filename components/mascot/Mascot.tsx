@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 
 import { useLoopAnimation } from '@/hooks/useLoopAnimation';
 
+import { Deferred } from '../Deferred';
 import { MascotAccessory } from './MascotAccessory';
 import { MascotBody, MascotTail } from './MascotBody';
 import { MascotEyelids, MascotHead } from './MascotHead';
@@ -55,11 +56,14 @@ export const Mascot = memo(function Mascot({
         </Svg>
       </View>
       {POSES[pose].eyes === 'open' && (
-        <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
-          <Svg {...svgProps}>
-            <MascotEyelids pose={pose} />
-          </Svg>
-        </Animated.View>
+        <Deferred>
+          {' '}
+          <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+            <Svg {...svgProps}>
+              <MascotEyelids pose={pose} />
+            </Svg>
+          </Animated.View>
+        </Deferred>
       )}
     </View>
   );
