@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { useIsMotionReduced } from '@/contexts/ReducedMotionContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -9,37 +10,47 @@ import { Icon } from './Icon';
 
 const SIZE = 28;
 
+/** A View that springs to its full size when it mounts. */
+function SpringView({ style, children }: ViewProps): ReactElement {
+  const [scale] = useState(() => new Animated.Value(0.6));
+  useEffect(() => {
+    const animation = Animated.spring(scale, {
+      toValue: 1,
+      speed: 24,
+      bounciness: 14,
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [scale]);
+  return (
+    <Animated.View style={[style, { transform: [{ scale }] }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 /** The visual part of a checkbox; the enclosing control carries the role. */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useAppTheme();
   const isMotionReduced = useIsMotionReduced();
-  const [scale] = useState(() => new Animated.Value(1));
-  const wasChecked = useRef(isChecked);
+  const [wasUnchecked, setWasUnchecked] = useState(!isChecked);
+  if (!isChecked && !wasUnchecked) setWasUnchecked(true);
 
-  useEffect(() => {
-    if (isChecked && !wasChecked.current && !isMotionReduced) {
-      scale.setValue(0.6);
-      Animated.spring(scale, {
-        toValue: 1,
-        speed: 24,
-        bounciness: 14,
-        useNativeDriver: true,
-      }).start();
-    }
-    wasChecked.current = isChecked;
-  }, [isChecked, isMotionReduced, scale]);
+  if (!isChecked)
+    return <View style={[styles.circle, { borderColor: colors.outline }]} />;
 
-  const colorStyle = isChecked
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.outline };
+  // An animated view is costly to mount, so only a new check has one.
+  const Circle = wasUnchecked && !isMotionReduced ? SpringView : View;
   return (
-    <Animated.View
-      style={[styles.circle, colorStyle, { transform: [{ scale }] }]}
+    <Circle
+      style={[
+        styles.circle,
+        { backgroundColor: colors.primary, borderColor: colors.primary },
+      ]}
     >
-      {isChecked && (
-        <Icon name="check-bold" color={colors.onPrimary} size={18} />
-      )}
-    </Animated.View>
+      <Icon name="check-bold" color={colors.onPrimary} size={18} />
+    </Circle>
   );
 }
 

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BandHeader } from '@/components/screen/BandHeader';
-import { useAppStore } from '@/contexts/StoreContext';
 import { getWeightGrams } from '@/domain/quantity';
+import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
+import type { AppState } from '@/store/AppState';
 import {
   selectCheckedItems,
   selectHousehold,
@@ -12,14 +13,16 @@ import {
 
 import { formatKilograms } from '../formatKilograms';
 
+function selectPackedWeight(state: AppState): string {
+  return formatKilograms(
+    getWeightGrams(selectCheckedItems(state), selectHousehold(state))
+  );
+}
+
 export function BagHeader(): ReactElement {
   const { t } = useTranslation();
-  const { checkedCount, totalCount } = useAppStore(selectProgress);
-  const weight = useAppStore(state =>
-    formatKilograms(
-      getWeightGrams(selectCheckedItems(state), selectHousehold(state))
-    )
-  );
+  const { checkedCount, totalCount } = useDeferredAppStore(selectProgress);
+  const weight = useDeferredAppStore(selectPackedWeight);
   return (
     <BandHeader
       title={t('bag.title')}

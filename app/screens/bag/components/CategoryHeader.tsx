@@ -1,19 +1,19 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
 import { CATEGORY_APPEARANCE } from '@/constants/appearance';
-import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { Category } from '@/domain/items';
 import { getProgress } from '@/domain/plan';
+import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import type { AppState } from '@/store/AppState';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
 
 interface CategoryHeaderProps {
@@ -32,13 +32,16 @@ export const CategoryHeader = memo(function CategoryHeader({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
-  const { checkedCount, totalCount } = useAppStore(
-    useShallow(state =>
+  const selectCategoryProgress = useCallback(
+    (state: AppState) =>
       getProgress(
         selectRequiredItems(state).filter(item => item.category === category),
         selectItemStates(state)
-      )
-    )
+      ),
+    [category]
+  );
+  const { checkedCount, totalCount } = useDeferredAppStore(
+    selectCategoryProgress
   );
   return (
     <Touchable

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BagMode } from '@/app/navigation/routeTypes';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useAppStore } from '@/contexts/StoreContext';
+import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
 import { selectUncheckedItems } from '@/store/selectors';
 
 interface ModeSwitchProps {
@@ -13,7 +13,7 @@ interface ModeSwitchProps {
 
 export function ModeSwitch({ mode, onChange }: ModeSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const itemCount = useAppStore(state => selectUncheckedItems(state).length);
+  const itemCount = useDeferredAppStore(selectUncheckedItems).length;
   return (
     <SegmentedControl
       label={t('bag.title')}

@@ -8,6 +8,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ProgressRing } from '@/components/ProgressRing';
 import { CARD_GAP } from '@/constants/layout';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { useOpenBag } from '@/hooks/useOpenBag';
 import { selectProgress, selectStreakCount } from '@/store/selectors';
@@ -41,7 +42,7 @@ export function StatRow(): ReactElement {
   const isStacked = useIsStacked();
   const streakCount = useAppStore(selectStreakCount);
   const bestCount = useAppStore(state => state.tables.streak.best);
-  const { checkedCount, totalCount } = useAppStore(selectProgress);
+  const { checkedCount, totalCount } = useDeferredAppStore(selectProgress);
   const cardStyle = [styles.card, !isStacked && styles.cell];
   return (
     <View style={[styles.stats, !isStacked && styles.row]}>
