@@ -20,6 +20,7 @@ import { ArticleCard } from './components/ArticleCard';
 import { ListCaption } from './components/ListCaption';
 import { NoMatchState } from './components/NoMatchState';
 import { RecommendationCard } from './components/RecommendationCard';
+import { RendererPreloader } from './components/RendererPreloader';
 import { TopicFilter } from './components/TopicFilter';
 import type { TopicSelection } from './components/TopicFilter';
 
@@ -88,6 +89,7 @@ export function ArticlesScreen(): ReactElement {
           />
         }
       />
+      <RendererPreloader />
     </Screen>
   );
 }

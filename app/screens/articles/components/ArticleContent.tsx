@@ -6,9 +6,9 @@ import { TiltedBand } from '@/components/screen/TiltedBand';
 import type { Article } from '@/content/articles/articles';
 import { getArticleBody } from '@/content/articles/getArticleBody';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useDeferredSlice } from '@/hooks/useDeferredSlice';
 
 import { useAutomaticReadMark } from '../hooks/useAutomaticReadMark';
-import { useRenderStage } from '../hooks/useRenderStage';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeading } from './ArticleHeading';
 import { ArticleHtml } from './ArticleHtml';
@@ -24,8 +24,8 @@ export function ArticleContent({
 }): ReactElement {
   const { sections, sourceIds } = getArticleBody(article.id, useLanguage());
   const { handleBodyLayout, handleScroll } = useAutomaticReadMark(article);
-  const stage = useRenderStage();
-  const isComplete = stage === 'complete';
+  const mountedSections = useDeferredSlice(sections, INITIAL_SECTION_COUNT);
+  const isComplete = mountedSections.length === sections.length;
 
   return (
     <ScrollContent
@@ -35,19 +35,13 @@ export function ArticleContent({
     >
       <TiltedBand />
       <ArticleHeading article={article} sourceCount={sourceIds.length} />
-      {stage !== 'heading' && (
-        <View
-          testID="article-body"
-          onLayout={handleBodyLayout}
-          style={styles.body}
-        >
-          <ArticleHtml
-            sections={
-              isComplete ? sections : sections.slice(0, INITIAL_SECTION_COUNT)
-            }
-          />
-        </View>
-      )}
+      <View
+        testID="article-body"
+        onLayout={handleBodyLayout}
+        style={styles.body}
+      >
+        <ArticleHtml sections={mountedSections} />
+      </View>
       {isComplete && <ArticleFooter article={article} sourceIds={sourceIds} />}
     </ScrollContent>
   );
