@@ -9,6 +9,10 @@ const openList = ({ clickTestId }: Driver): Promise<void> =>
 async function searchList(driver: Driver, query: string): Promise<void> {
   await openList(driver);
   await driver.page.getByRole('searchbox').fill(query);
+  // The results follow the query in a deferred render.
+  await driver.page
+    .getByText(driver.t('articles.recommendation.caption'))
+    .waitFor({ state: 'hidden' });
 }
 
 async function openReader(driver: Driver, articleId: ArticleId): Promise<void> {
@@ -17,10 +21,10 @@ async function openReader(driver: Driver, articleId: ArticleId): Promise<void> {
   await driver.page.getByText(driver.t('reader.disclaimer')).waitFor();
 }
 
-/** Centres the first visible element that contains `text`. */
+/** Centres the first visible element whose whole text is `text`. */
 function scrollToText({ page }: Driver, text: string): Promise<void> {
   return page
-    .getByText(text)
+    .getByText(text, { exact: true })
     .filter({ visible: true })
     .first()
     .evaluate(element => element.scrollIntoView({ block: 'center' }));

@@ -12,6 +12,10 @@ function openMore(...steps: Step[]): Step {
 
 const scrollToEnd: Step = driver => driver.scrollToEnd();
 const clickExport: Step = ({ clickTestId }) => clickTestId('export-button');
+const scrollToExport: Step = ({ page }) =>
+  page
+    .getByTestId('export-button')
+    .evaluate(element => element.scrollIntoView());
 const clickImport: Step = ({ clickTestId }) => clickTestId('import-button');
 const clickConfirm: Step = ({ clickTestId }) =>
   clickTestId('dialog-confirm-button');
@@ -26,7 +30,7 @@ export const MORE_STATES: ScreenState[] = [
   ...['pending', 'error', 'missing-voice'].map(outcome => ({
     name: `export-${outcome}`,
     scenario: `usual,export-${outcome}`,
-    open: openMore(clickExport, scrollToEnd),
+    open: openMore(clickExport, scrollToExport),
   })),
   ...['valid', 'damaged', 'foreign', 'newer', 'too-large'].map(kind => ({
     name: `import-${kind}`,
