@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import type { ExportFile } from '@/domain/backup/fileFormat';
 import { toLocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
@@ -23,6 +24,7 @@ const ROWS = [
 export function ImportSummary({ file }: { file: ExportFile }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const isStacked = useIsStacked();
   const counts = {
     checked: file.itemStates.filter(state => state.checked).length,
     customItems: file.customItems?.length ?? 0,
@@ -44,7 +46,7 @@ export function ImportSummary({ file }: { file: ExportFile }): ReactElement {
       <Divider bold />
       {ROWS.map(({ key, icon, tone }) => (
         <View key={key} accessible style={styles.row}>
-          <IconBadge icon={icon} tone={tone} size={28} />
+          {!isStacked && <IconBadge icon={icon} tone={tone} size={28} />}
           <AppText style={styles.label}>{t(`import.labels.${key}`)}</AppText>
           <AppText variant="label">
             {t(`import.counts.${key}`, { count: counts[key] })}

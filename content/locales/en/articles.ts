@@ -1,6 +1,6 @@
 export const articlesEn = {
   articles: {
-    subtitle: '{{total}} short reads, from public sources',
+    subtitle: '{{total}} reads from public sources',
     search: 'Search articles',
     topicFilter: 'Topic',
     topics: {
@@ -24,8 +24,8 @@ export const articlesEn = {
     },
     noMatch: {
       title: "I couldn't find that",
-      message: 'No article mentions "{{query}}". Try a shorter word.',
-      topicMessage: 'Nothing under {{topic}} mentions "{{query}}".',
+      message: 'No article mentions “{{query}}”.\nTry a shorter word.',
+      topicMessage: 'Nothing under {{topic}} mentions “{{query}}”.',
       action: 'Show all articles',
       topicAction: 'Search every topic',
     },

@@ -6,15 +6,15 @@ export const moreEn = {
     appSection: 'Sonaneko',
     contacts: {
       title: 'Family contacts',
-      description: "Who gets your “I'm safe” and “Help” texts",
+      description: "Who gets “I'm safe” and “Help”",
     },
     setup: {
-      title: 'Check my emergency set-up',
+      title: 'Emergency set-up',
       description: 'Try the light and the alarm',
     },
     voices: {
       title: 'Family voices',
-      description: 'Record a few words for a child to replay',
+      description: 'For a child to play any time',
     },
   },
   export: {
@@ -33,7 +33,7 @@ export const moreEn = {
   },
   import: {
     title: 'Import',
-    description: 'Restore from a file you exported',
+    description: 'Restore an exported file',
     progress: 'Opening the file…',
     restoreButton: 'Restore from an exported file',
     confirmTitle: 'Restore this file?',
@@ -61,7 +61,7 @@ export const moreEn = {
       voices: '{{count}}',
     },
     done: 'Your data is restored.',
-    checkSetup: 'Check permissions',
+    checkSetup: 'Check set-up',
     unchanged: 'Nothing on this phone has changed.',
     writeFailed:
       "The file couldn't be restored, and nothing has changed. Check that the phone has free space, then try again.",
@@ -94,7 +94,7 @@ export const moreEn = {
   },
   deleteProfile: {
     title: 'Delete my profile',
-    description: 'Erase everything and start again',
+    description: 'Erase it all and start again',
     confirmTitle: 'Delete everything?',
     message:
       "Your answers, bag, contacts, period records, voices and reminders will be erased from this phone. This can't be undone.",
@@ -112,7 +112,7 @@ export const moreEn = {
     pledge: 'Part of each sale helps women in disasters',
     speech: 'It goes to a nonprofit that supports them. Thank you!',
     emptyTitle: 'No donation has been made yet',
-    emptyMessage: 'The first report will appear here once it has.',
+    emptyMessage: 'The first report will appear here.',
     upcoming: 'What we will report',
     facts: {
       amount: {
@@ -188,17 +188,17 @@ export const moreEn = {
       font: {
         title: 'Typeface',
         description:
-          'Zen Maru Gothic, © 2021 The Zen Maru Gothic Project Authors, SIL Open Font License 1.1',
+          'Zen Maru Gothic\n© 2021 The Zen Maru Gothic Project Authors\nSIL Open Font License 1.1',
       },
       japaneseVoice: {
         title: 'Japanese voice and humming',
         description:
-          'Synthesised with HTS voice tohoku-f01, © 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University, CC BY 4.0 (creativecommons.org/licenses/by/4.0). Pitch, timing and timbre modified.',
+          'Synthesised with HTS voice tohoku-f01. Pitch, timing and timbre modified.\n© 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University\nCC BY 4.0 creativecommons.org/licenses/by/4.0',
       },
       englishVoice: {
         title: 'English voice',
         description:
-          'Synthesised with CMU ARCTIC SLT, © 2003 Carnegie Mellon University. Modified.',
+          'Synthesised with CMU ARCTIC SLT, then modified.\n© 2003 Carnegie Mellon University',
       },
     },
     libraries: {

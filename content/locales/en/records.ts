@@ -12,8 +12,6 @@ export const recordsEn = {
       average: 'average cycle',
       next: 'next, roughly',
       noDate: 'No date',
-      overdue:
-        "The expected days have passed. Record your latest period and I'll work out the next.",
       notMedical: 'For preparing only. Not a medical prediction.',
       addAnother: 'Add another record.',
       oneRecord:
@@ -23,6 +21,8 @@ export const recordsEn = {
     },
     today: {
       idle: 'Has your period started?',
+      overdue:
+        "The expected days have passed. Record it and I'll work out the next.",
       ongoing: 'Day {{day}} of your period',
       recorded: 'Today is recorded. Take it easy.',
       start: 'Started today',

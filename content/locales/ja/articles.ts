@@ -22,14 +22,13 @@ export const articlesJa: JapaneseTranslation<typeof articlesEn> = {
     recommendation: {
       caption: 'ヨルのおすすめ',
       doneCaption: 'おつかれさま',
-      doneTitle: 'おすすめはぜんぶ読んだね。いつでも読み返してね。',
+      doneTitle: 'おすすめは\nぜんぶ読んだね',
     },
     noMatch: {
       title: '見つからなかったよ',
-      message:
-        '「{{query}}」を含むよみものはありません。短い言葉でお試しください。',
+      message: '「{{query}}」の記事はありません。\n短い言葉でお試しください。',
       topicMessage:
-        '「{{topic}}」には「{{query}}」を含むよみものがありません。',
+        '「{{topic}}」のテーマには、\n「{{query}}」の記事はありません。',
       action: 'すべて表示する',
       topicAction: 'すべてのテーマから探す',
     },

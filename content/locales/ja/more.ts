@@ -9,7 +9,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     appSection: 'そなねこ',
     contacts: {
       title: '家族の連絡先',
-      description: '「無事です」「助けて」を送る相手',
+      description: '「無事です」「助けて」の宛先',
     },
     setup: {
       title: '緊急時の準備をチェック',
@@ -17,21 +17,20 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     },
     voices: {
       title: '家族の声',
-      description: '子どもが何度でも聞ける声を録音',
+      description: '子どもが何度でも聞ける声',
     },
   },
   export: {
     title: 'データを書き出す',
-    description:
-      'バックアップはこのファイルだけです。個人情報を含むので、大切に保管してください。',
-    progress: 'データと声を、ひとつのファイルにまとめています…',
+    description: '唯一のバックアップです。\n個人情報を含むので大切に。',
+    progress: 'ファイルにまとめています…',
     voicesOmitted:
       '次の声は読みこめなかったため、ファイルに入っていません：{{labels}}。録音しなおしてから、もう一度書き出してください。',
     errors: {
       unreadable:
         '一部のデータを読みこめないため、書き出せません。アプリを開きなおしてから、もう一度お試しください。',
       failed:
-        'ファイルを書き出せませんでした。スマホの空き容量を確認して、もう一度お試しください。',
+        '書き出せませんでした。スマホの空き容量を確認して、もう一度お試しください。',
     },
   },
   import: {
@@ -41,7 +40,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     restoreButton: '書き出したファイルから復元',
     confirmTitle: '復元しますか？',
     replaceWarning:
-      'いまのデータは、すべてこのファイルの内容に置きかわります。元には戻せません。',
+      'いまのデータはすべて、ファイルの内容に置きかわります。元には戻せません。',
     replace: '置きかえる',
     restore: '復元する',
     owner: '{{name}}さんのデータ',
@@ -69,7 +68,7 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       '復元できませんでした。いまのデータはそのままです。スマホの空き容量を確認して、もう一度お試しください。',
     errors: {
       foreignFile: {
-        title: 'そなねこのファイル\nではありません',
+        title: 'そなねこ以外の\nファイルです',
         message:
           '「データを書き出す」で作ったファイルを選んでください。名前は「sonaneko」で始まり「.json」で終わります。ZIPの場合は、先に展開してください。',
       },
@@ -79,17 +78,17 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
           '途中で切れたか、編集されたか、UTF-8以外の文字コードで保存された可能性があります。元のファイルをダウンロードしなおすか、もう一度書き出してください。',
       },
       newerVersion: {
-        title: '新しいバージョンの\nファイルです',
+        title: 'アップデートが\n必要です',
         message:
-          'このスマホのそなねこをアップデートしてから、もう一度選んでください。',
+          '新しいバージョンのファイルです。\nそなねこをアップデートしてから、もう一度選んでください。',
       },
       tooLarge: {
         title: 'ファイルが大きすぎます',
         message:
-          'そなねこのファイルは20MB以下です。名前が「sonaneko」で始まるファイルを選んでください。',
+          '読みこめるのは20MBまでです。名前が「sonaneko」で始まるものを選んでください。',
       },
       unreadable: {
-        title: 'ファイルを開けませんでした',
+        title: 'ファイルを開けません',
         message:
           'クラウドやメールにあるファイルは、スマホにダウンロードしてから選んでください。',
       },
@@ -115,20 +114,20 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     pledge: '売上の一部を、\n被災女性の支援に',
     speech: '支援を続ける非営利団体に寄付するよ。',
     emptyTitle: 'まだ寄付は行っていません',
-    emptyMessage: '最初の寄付をしたら、ここでご報告します。',
+    emptyMessage: '寄付のあと、ここでご報告します',
     upcoming: 'これからご報告すること',
     facts: {
       amount: {
         title: '寄付した金額',
-        description: '販売期間ごとの金額と、これまでの合計',
+        description: '販売期間ごとの金額と合計',
       },
       receipt: {
         title: '領収書',
-        description: '寄付先の領収書を、拡大できる画像で',
+        description: '拡大できる画像で掲載します',
       },
       timing: {
         title: '寄付のたびに',
-        description: '次のアプリのアップデートで掲載します',
+        description: '次のアップデートで掲載します',
       },
     },
     reports: '販売期間ごとの寄付',
@@ -152,14 +151,14 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
       storage:
         'アカウント登録も、広告も、利用状況の解析もありません。回答、連絡先、生理の記録、家族の声が、開発元に送られることはありません。',
       sharing:
-        'データが外に出るのは、ご自身でSMSの送信、シェア、書き出しをしたときだけです。クラウドには保存しないので、機種変更の前に書き出してください。',
+        'データが外に出るのは、ご自身でSMSの送信、シェア、書き出しをしたときだけです。クラウドには保存しないので、機種変更の前には書き出しをしてください。',
     },
     permissionSection: '許可をお願いする理由',
     permissions: {
       notifications: {
         title: '通知',
         reason:
-          'きょうのひとつ、期限、補充、点検をお知らせします。プライベートな内容は表示しません。',
+          'きょうのひとつ、期限、補充、点検のお知らせに。プライベートな内容は出ません。',
       },
       location: {
         title: '位置情報',
@@ -178,32 +177,32 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
     contentSection: '掲載している情報について',
     sources: {
       title: '出典',
-      description: '持ち物やよみもののもとになった公開資料',
+      description: '内容のもとになった公開資料',
       note: '各発行元が、そなねこを監修・推奨しているわけではありません。内容は変わることがあるため、最新の情報もあわせて確認してください。',
     },
     notMedical:
-      'そなねこの内容は、備えのための一般的な情報で、医学的な助言ではありません。体調や薬のことは、医師・助産師・薬剤師に相談してください。災害時は、自治体などの指示に従ってください。',
+      'そなねこの内容は、備えのための一般的な情報で、医学的な助言ではありません。体調や薬のことは、医師・助産師・薬剤師にご相談ください。災害時は自治体などの指示に従ってください。',
     creditSection: 'クレジット',
     credits: {
       font: {
         title: '書体',
         description:
-          'Zen Maru Gothic © 2021 The Zen Maru Gothic Project Authors（SIL Open Font License 1.1）',
+          'Zen Maru Gothic\n© 2021 The Zen Maru Gothic Project Authors\nSIL Open Font License 1.1',
       },
       japaneseVoice: {
         title: '日本語の声とハミング',
         description:
-          'HTS voice tohoku-f01 © 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University（CC BY 4.0、creativecommons.org/licenses/by/4.0）で合成し、高さ・タイミング・声質を変更しています。',
+          'HTS voice tohoku-f01で合成\n高さ・タイミング・声質を変更\n© 2015 Intelligent Communication Network (Ito-Nose) Laboratory, Tohoku University\nCC BY 4.0 creativecommons.org/licenses/by/4.0',
       },
       englishVoice: {
         title: '英語の声',
         description:
-          'CMU ARCTIC SLT © 2003 Carnegie Mellon University で合成し、加工しています。',
+          'CMU ARCTIC SLTで合成・加工\n© 2003 Carnegie Mellon University',
       },
     },
     libraries: {
       title: 'オープンソース',
-      description: 'React Native、Expoなどのライセンス',
+      description: 'ライブラリとそのライセンス',
     },
     license: 'ライセンス',
     noNotice:

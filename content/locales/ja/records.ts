@@ -15,25 +15,24 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
       average: '平均の周期',
       next: '次の目安',
       noDate: '未定',
-      overdue: '目安の時期を過ぎたよ。最近の生理を記録してね。',
       notMedical: '備えのための目安です。\n医学的な予測ではありません。',
       addAnother: 'もう1件、記録してね',
-      oneRecord:
-        '開始日が2つあると、周期がわかるよ。前回の分でもだいじょうぶ。',
+      oneRecord: '2件あると周期がわかるよ。\n前回の分でもいいよ。',
       noValidCycle:
-        '開始日の間が{{min}}〜{{max}}日の記録があると、周期がわかるよ。',
+        '開始日の間が{{min}}〜{{max}}日なら、\n周期を計算できるよ。',
     },
     today: {
       idle: '生理がきたら教えてね',
+      overdue: '目安の時期を過ぎたよ。\n最近の生理を記録してね。',
       ongoing: '生理{{day}}日目',
-      recorded: 'きょうの分は記録したよ。ゆっくりしてね。',
+      recorded: 'きょうの分は記録したよ。\nゆっくりしてね。',
       start: 'きょう始まった',
       end: 'きょう終わった',
       startSaved: '開始日を記録しました。',
       endSaved: '終了日を記録しました。',
     },
     log: {
-      title: 'これまでの生理',
+      title: '生理の履歴',
       year: '{{year}}年',
       cycleLength_other: '{{count}}日周期',
       cycleDay: '{{day}}日目',
@@ -44,25 +43,24 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
     empty: {
       title: 'まだ記録はないよ',
       message:
-        '生理が始まったら教えてね。次の生理の前に、バッグのナプキンが足りるか聞くよ。',
+        '生理が始まったら教えてね。\n次の生理の前に、バッグの\nナプキンが足りるか聞くよ。',
       addEarlier: '前の生理を記録する',
-      privacy:
-        '記録はこのスマホの中だけに保存され、通知に生理のことは出ません。',
+      privacy: '記録はこのスマホの中だけです。\n通知に生理のことは出ません。',
     },
     off: {
       title: '生理の記録はオフだよ',
-      message: 'ナプキンのことは聞かないね。つけた記録は、このスマホに残るよ。',
+      message: 'ナプキンのことは聞かないね。\nつけた記録は、スマホに残るよ。',
       action: '記録をオンにする',
     },
     pregnant: {
       title: '妊娠中はお休みするね',
-      message: '次の目安とナプキンのお知らせは止めておくね。記録は残るよ。',
+      message: '次の目安とナプキンのお知らせは\n止めておくね。記録は残るよ。',
       action: '家族構成を変える',
     },
     unreadable: {
       title: '記録を開けませんでした',
       message:
-        'データは消えていません。もう一度試すか、スマホを再起動してください。',
+        'データは消えていません。\n開けないままのときは、\nスマホを再起動してください。',
     },
     form: {
       editTitle: '記録を編集',
@@ -85,7 +83,7 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
   },
   periodBanner: {
     title: 'ナプキンは足りてる？',
-    description: '生理が近いかも。バッグを見てね。',
+    description: '次の生理が近いかも。',
     enough: '足りてる',
     needMore: '買い足す',
     enoughMessage: 'よかった。次の生理の前に、また聞くね。',

@@ -14,7 +14,7 @@ import type { ArticleMatch } from '@/content/articles/searchArticles';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { selectIsRead } from '../selectors';
 
@@ -25,6 +25,7 @@ export const ArticleCard = memo(function ArticleCard({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const isRead = useAppStore(state => selectIsRead(state, article.id));
   const { title, minutes } = article.summary[useLanguage()];
@@ -32,10 +33,14 @@ export const ArticleCard = memo(function ArticleCard({
     <TouchableCard
       testID={`article-card-${article.id}`}
       onPress={() => navigation.navigate('Article', { articleId: article.id })}
-      style={styles.card}
+      style={[styles.card, isCompact && !isStacked && styles.compactCard]}
     >
       {!isStacked && (
-        <IconBadge icon={article.icon} tone={article.tone} size={48} />
+        <IconBadge
+          icon={article.icon}
+          tone={article.tone}
+          size={isCompact ? 32 : 48}
+        />
       )}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
@@ -56,7 +61,9 @@ export const ArticleCard = memo(function ArticleCard({
           )}
         </View>
       </View>
-      <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+      {!isCompact && (
+        <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+      )}
     </TouchableCard>
   );
 });
@@ -69,6 +76,8 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     marginTop: CARD_GAP,
   },
+  // At 320 dp, a Japanese title of 14 characters fits on one line.
+  compactCard: { gap: 8, paddingLeft: 12 },
   text: { flex: 1, gap: 2 },
   details: {
     flexDirection: 'row',

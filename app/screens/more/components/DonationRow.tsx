@@ -11,6 +11,7 @@ import type { DonationReport } from '@/content/donations/donationReports';
 import { formatPeriod, formatYen } from '@/content/donations/formatDonation';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 export function DonationRow({
   report: { period, amountYen, receiptImage },
@@ -21,6 +22,7 @@ export function DonationRow({
   const { colors } = useAppTheme();
   const language = useLanguage();
   const navigation = useNavigation();
+  const isStacked = useIsStacked();
   return (
     <Touchable
       onPress={() => navigation.navigate('Receipt', { period })}
@@ -33,11 +35,13 @@ export function DonationRow({
         <AppText variant="heading">{formatYen(amountYen, language)}</AppText>
         <Tag icon="magnify-plus-outline" label={t('donations.viewReceipt')} />
       </View>
-      <Image
-        source={receiptImage}
-        aria-hidden
-        style={[styles.thumbnail, { borderColor: colors.outlineVariant }]}
-      />
+      {!isStacked && (
+        <Image
+          source={receiptImage}
+          aria-hidden
+          style={[styles.thumbnail, { borderColor: colors.outlineVariant }]}
+        />
+      )}
     </Touchable>
   );
 }
@@ -49,6 +53,6 @@ const styles = StyleSheet.create({
     gap: CARD_GAP,
     paddingVertical: 14,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 4 },
   thumbnail: { width: 60, height: 84, borderRadius: 8, borderWidth: 1 },
 });

@@ -26,6 +26,7 @@ describe('states', () => {
 
     expect(screen.getByTestId('average-cycle-length')).toHaveTextContent('28');
     expect(screen.getByText('No date')).toBeOnTheScreen();
+    expect(screen.getByText(/expected days have passed/)).toBeOnTheScreen();
   });
 
   it('keeps the log, without a forecast, during pregnancy', async () => {

@@ -10,6 +10,7 @@ import { BUTTON_HEIGHT } from '@/constants/layout';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import type { LocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 interface DateFieldProps {
   label: string;
@@ -30,6 +31,7 @@ export function DateField({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const formatDate = useDateFormatter();
+  const isStacked = useIsStacked();
   const text = date
     ? formatDate(date, 'yearMonthDay')
     : t('records.form.noDate');
@@ -45,11 +47,13 @@ export function DateField({
           onPress={onPress}
           style={styles.button}
         >
-          <Icon
-            name="calendar-blank-outline"
-            color={colors.primary}
-            size={22}
-          />
+          {!isStacked && (
+            <Icon
+              name="calendar-blank-outline"
+              color={colors.primary}
+              size={22}
+            />
+          )}
           <AppText
             variant={date ? 'rowTitle' : 'body'}
             color={date ? 'onSurface' : 'onSurfaceVariant'}

@@ -92,6 +92,6 @@ export function Overview({ onAdd }: { onAdd: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: CARD_GAP },
-  statusCard: { padding: 8, paddingBottom: 0 },
+  cards: { gap: CARD_GAP, marginTop: CARD_GAP },
+  statusCard: { padding: 8, paddingBottom: 0, marginTop: CARD_GAP },
 });

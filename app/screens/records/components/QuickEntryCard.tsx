@@ -16,7 +16,7 @@ import { selectCycleSummary } from '../selectors';
 export function QuickEntryCard(): ReactElement {
   const { t } = useTranslation();
   const today = useAppStore(state => state.today);
-  const { entries } = useAppStore(selectCycleSummary);
+  const { entries, averageDays, forecast } = useAppStore(selectCycleSummary);
   const { startToday, endToday } = usePeriodActions();
   const throttlePress = useThrottledPress();
   const [latestEntry] = entries;
@@ -50,12 +50,14 @@ export function QuickEntryCard(): ReactElement {
       </Card>
     );
   }
+  const isOverdue = averageDays !== null && !forecast;
   return (
     <Card style={styles.card}>
       <RowContent
         icon="calendar-heart"
         iconTone="rose"
         title={t('records.today.idle')}
+        description={isOverdue ? t('records.today.overdue') : undefined}
       />
       <Button
         label={t('records.today.start')}

@@ -107,13 +107,6 @@ export function SummaryCard(): ReactElement {
       ) : (
         <FigureRow averageDays={averageDays} forecast={forecast} />
       )}
-      {averageDays !== null && !forecast && (
-        <Notice
-          icon="calendar-question"
-          tone="accent"
-          text={t('records.summary.overdue')}
-        />
-      )}
       <Notice text={t('records.summary.notMedical')} />
     </Card>
   );

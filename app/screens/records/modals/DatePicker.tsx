@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: 12,
-    paddingLeft: 22,
+    paddingLeft: 28,
     paddingRight: 8,
   },
   title: { flex: 1 },
