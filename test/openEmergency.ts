@@ -23,3 +23,8 @@ export async function setVisibility(services, visibility) {
   act(() => services.appLifecycle.setVisibility(visibility));
   await advanceTime();
 }
+
+export const pressHelp = () => pressButton(/^Help$/);
+export const pressSafe = () => pressButton(/^I'm safe/);
+export const getBodies = ({ smsComposer }) =>
+  smsComposer.calls.map(call => call.body);
