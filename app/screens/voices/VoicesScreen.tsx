@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { VoiceClip } from '@/domain/tables';
@@ -56,6 +57,7 @@ export function VoicesScreen(): ReactElement {
       label={t(isEditing ? 'common.done' : 'common.edit')}
       variant="text"
       isSmall
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       onPress={() => changeEditing(!isEditing)}
       style={styles.editButton}
     />

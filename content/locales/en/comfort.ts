@@ -23,8 +23,8 @@ export const comfortEn = {
       action: 'Record the first voice',
     },
     unreadable: {
-      title: "I can't find the voices just now",
-      message: 'They are still saved. Try again, or restart the phone.',
+      title: "I can't open the voices",
+      message: 'They are still saved.\nTry again, or restart the phone.',
     },
     play: 'Play {{label}}',
     playSlot: '{{label}}, {{picture}}',
@@ -37,7 +37,9 @@ export const comfortEn = {
       tortoise: 'tortoise',
       elephant: 'elephant',
     },
+    slotGroup: 'Voice to play',
     record: 'Record',
+    recordSlot: 'Record, {{picture}}',
     add: 'Record another voice',
     rerecord: 'Record again',
     rerecordLabel: 'Record again: {{label}}',
@@ -46,14 +48,13 @@ export const comfortEn = {
     deleteLabel: 'Delete {{label}}',
     duration: '{{seconds}} s',
     slotCount: '{{used}} of {{max}} voices. They stay on this phone.',
-    missing: 'The recording of this voice is missing from the phone.',
+    missing: 'This voice is missing from the phone.',
     unplayable:
       "This voice didn't play. Press again, and if it still won't, record it again.",
     blocked: 'The alarm is on. Stop it first, then try again.',
     full: {
       title: 'All {{max}} places are full',
-      message:
-        'To add a new voice, delete one or record over it. You can do both from Edit.',
+      message: 'To add a new voice, delete one or record over it.',
       action: 'Edit voices',
     },
     delete: {
@@ -64,6 +65,7 @@ export const comfortEn = {
     name: {
       label: 'Whose voice is it?',
       empty: 'Enter a name, or choose one below.',
+      suggestions: 'Suggested names',
       mum: 'Mum',
       dad: 'Dad',
       grandma: 'Grandma',

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { MASCOT_COLORS } from '@/constants/colors';
 import { NIGHT_COLORS } from '@/constants/comfortColors';
 import type { IconName } from '@/constants/icons';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { COMFORT_MODES } from '@/content/comfort/ComfortClip';
 import type { ComfortMode } from '@/content/comfort/ComfortClip';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -56,7 +57,12 @@ export function ModePicker({
             ]}
           >
             <Icon name={ICONS[mode]} color={colors[color]} />
-            <AppText variant="captionBold" color={color} isCentered>
+            <AppText
+              variant="captionBold"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {t(`comfort.modes.${mode}.label`)}
             </AppText>
           </Touchable>

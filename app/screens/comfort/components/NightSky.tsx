@@ -6,9 +6,12 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { MASCOT_COLORS } from '@/constants/colors';
 import { NIGHT_COLORS } from '@/constants/comfortColors';
 import { useWindow } from '@/contexts/WindowContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 import { useLoopAnimation } from '@/hooks/useLoopAnimation';
 
 const TWINKLE_DURATION_MS = 7000;
+/** Keeps the stars above the caption, which enlarged text moves up. */
+const STACKED_HEIGHT_RATIO = 0.75;
 const STAR_PATH = 'M0-1Q.16-.16 1 0Q.16.16 0 1Q-.16.16-1 0Q-.16-.16 0-1z';
 
 /** `x` and `y` are fractions of the window; `radius` is in dp. */
@@ -39,6 +42,9 @@ const STAR_LAYERS: { opacities: number[]; stars: Star[] }[] = [
 /** Fills its parent with a gradient and slowly twinkling stars. */
 export const NightSky = memo(function NightSky(): ReactElement {
   const { width, height } = useWindow();
+  const starAreaHeight = useIsStacked()
+    ? height * STACKED_HEIGHT_RATIO
+    : height;
   const progress = useLoopAnimation(TWINKLE_DURATION_MS);
   return (
     <View style={[StyleSheet.absoluteFill, styles.sky]} aria-hidden>
@@ -67,7 +73,7 @@ export const NightSky = memo(function NightSky(): ReactElement {
                   key={y}
                   d={STAR_PATH}
                   fill={MASCOT_COLORS.moon}
-                  transform={`translate(${x * width} ${y * height}) scale(${radius})`}
+                  transform={`translate(${x * width} ${y * starAreaHeight}) scale(${radius})`}
                 />
               ))}
             </Svg>

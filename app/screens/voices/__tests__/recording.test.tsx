@@ -17,6 +17,24 @@ import {
 const SAMPLE_FILE_NAMES = ['sample-1.m4a', 'sample-2.m4a', 'sample-3.m4a'];
 
 describe('recording', () => {
+  it('names each empty slot by its picture', async () => {
+    await openVoices('usual,three-voices');
+
+    for (const name of ['Record, tortoise', 'Record, elephant'])
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('records into the empty slot that was pressed', async () => {
+    const services = await openVoices('usual,three-voices');
+    await pressButton('Record, elephant');
+    await recordTake();
+
+    await pressRole('radio', 'Grandpa');
+    await pressButton('Keep this voice');
+
+    expect(readVoices(services).map(voice => voice.slot)).toEqual([1, 2, 3, 5]);
+  });
+
   it('stores a kept take in its slot', async () => {
     const services = await openVoices('usual');
     await pressButton('Record the first voice');

@@ -25,7 +25,11 @@ export function NoVoices({ onRecord }: { onRecord: () => void }): ReactElement {
         title={t('voices.unreadable.title')}
         message={t('voices.unreadable.message')}
       >
-        <Button label={t('common.retry')} onPress={refreshTables} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={refreshTables}
+        />
       </EmptyState>
     );
   }

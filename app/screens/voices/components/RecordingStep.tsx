@@ -12,6 +12,7 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompact } from '@/hooks/useLayoutMode';
 import type { RecordingProgress } from '@/services/VoiceRecorder';
 
 import type { RecordingProblem } from '../hooks/useVoiceRecording';
@@ -44,8 +45,11 @@ export function RecordingStep({
   onFinish,
 }: RecordingStepProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const problemText = problem && t(PROBLEM_KEYS[problem]);
   useAnnouncement(problemText);
+  // A compact screen has no room for both the problem and the prompt.
+  const isPromptShown = !(problem && isCompact);
   const seconds = LIMITS.voiceDurationMs / 1000;
   const readyHint = previousLabel
     ? t('recording.keepsPrevious', { label: previousLabel })
@@ -66,21 +70,23 @@ export function RecordingStep({
         {problemText && (
           <Notice text={problemText} icon="alert-circle-outline" tone="error" />
         )}
-        <Card tone="accent" style={styles.prompt}>
-          <AppText
-            variant="captionBold"
-            color="onAccentContainer"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {t('recording.promptTitle')}
-          </AppText>
-          <AppText
-            variant="subheading"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {t('recording.prompt')}
-          </AppText>
-        </Card>
+        {isPromptShown && (
+          <Card tone="accent" style={styles.prompt}>
+            <AppText
+              variant="captionBold"
+              color="onAccentContainer"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {t('recording.promptTitle')}
+            </AppText>
+            <AppText
+              variant="subheading"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {t('recording.prompt')}
+            </AppText>
+          </Card>
+        )}
         <View style={styles.stage}>
           <CountdownRing slot={slot} progress={progress} />
           <AppText variant="heading" isCentered style={styles.status}>

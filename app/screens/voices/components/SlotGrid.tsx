@@ -32,6 +32,11 @@ interface VoiceTileProps {
   onPress: () => void;
 }
 
+interface RecordTileProps {
+  slot: number | undefined;
+  onPress: () => void;
+}
+
 function VoiceTile({
   voice,
   isSelected,
@@ -68,11 +73,18 @@ function VoiceTile({
   );
 }
 
-function RecordTile({ onPress }: { onPress: () => void }): ReactElement {
+function RecordTile({ slot, onPress }: RecordTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const label =
+    slot === undefined
+      ? undefined
+      : t('voices.recordSlot', {
+          picture: t(`voices.pictures.${getSlotPicture(slot).icon}`),
+        });
   return (
     <Touchable
+      aria-label={label}
       onPress={onPress}
       style={[styles.tile, styles.emptyTile, { borderColor: colors.outline }]}
     >
@@ -91,12 +103,17 @@ export function SlotGrid({
   onPlay,
   onRecord,
 }: SlotGridProps): ReactElement {
+  const { t } = useTranslation();
   const width = useIsStacked() ? '50%' : '33.33%';
   const minHeight = useIsCompact() ? undefined : CELL_HEIGHT;
   const isFull = findEmptySlot(voices) === undefined;
   const slots = isFull ? [...VOICE_SLOTS, undefined] : VOICE_SLOTS;
   return (
-    <View style={styles.grid}>
+    <View
+      role="radiogroup"
+      aria-label={t('voices.slotGroup')}
+      style={styles.grid}
+    >
       {slots.map((slot, index) => {
         const voice = voices.find(candidate => candidate.slot === slot);
         return (
@@ -108,7 +125,7 @@ export function SlotGrid({
                 onPress={() => onPlay(voice)}
               />
             ) : (
-              <RecordTile onPress={() => onRecord(slot)} />
+              <RecordTile slot={slot} onPress={() => onRecord(slot)} />
             )}
           </View>
         );

@@ -28,7 +28,11 @@ export function VoiceLabelField({
         value={label.text}
         onChangeText={label.setText}
       />
-      <View style={styles.suggestions}>
+      <View
+        role="radiogroup"
+        aria-label={t('voices.name.suggestions')}
+        style={styles.suggestions}
+      >
         {SUGGESTION_KEYS.map(key => {
           const suggestion = t(`voices.name.${key}`);
           return (
@@ -49,5 +53,5 @@ export function VoiceLabelField({
 const styles = StyleSheet.create({
   field: { gap: 10 },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  suggestion: { paddingHorizontal: 12 },
+  suggestion: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 12 },
 });
