@@ -25,7 +25,7 @@ export const contactsEn = {
       "Next, your phone may ask for location, so that it won't have to in an emergency.",
     name: 'Name',
     phone: 'Phone number',
-    phoneHint: 'A mobile that receives texts. Spaces and dashes are fine.',
+    phoneHint: 'A mobile that receives texts.\nSpaces and dashes are fine.',
     emptyName: 'Enter a name.',
     phoneErrors: {
       empty: 'Enter a phone number.',

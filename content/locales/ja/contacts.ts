@@ -4,29 +4,29 @@ import type { JapaneseTranslation } from '../JapaneseTranslation';
 export const contactsJa: JapaneseTranslation<typeof contactsEn> = {
   contacts: {
     title: '家族の連絡先',
-    count: '{{contactCount}}人（{{max}}人まで）',
+    count: '{{max}}人中 {{contactCount}}人',
     add: '連絡先を追加',
     editTitle: '連絡先を編集',
     editLabel: '{{name}}、{{phone}}を編集',
     deleteLabel: '{{name}}を削除',
-    deleteTitle: '「{{name}}」を削除しますか？',
-    deleteMessage: '緊急のSMSの宛先から、{{phone}}が外れます。',
+    deleteTitle: '「{{name}}」を\n削除しますか？',
+    deleteMessage: '{{phone}}は、\n緊急のSMSの宛先から外れます。',
     saved: '「{{name}}」を保存しました。',
     empty: {
       title: 'だれに無事を知らせる？',
       message:
-        'まっさきに連絡したい人を教えてね。ワンタップで、みんなに現在地つきのSMSを用意するよ。',
+        'まず連絡したい人を教えてね。\nワンタップで、みんなへのSMSを\n現在地つきで用意するよ。',
     },
     unreadable: {
       title: '連絡先を開けません',
       message:
-        'データは消えていません。もう一度試すか、スマホを再起動してください。',
+        'データは消えていません。\nもう一度試すか、\nスマホを再起動してください。',
     },
     usage:
-      '「無事です」「助けて」は、ここにいる全員が宛先になります。番号はこのスマホの中だけに保存します。',
+      '「無事です」「助けて」は、ここにいる全員に送ります。番号はこのスマホにだけ保存します。',
     full: '登録できるのは{{max}}人までです。追加するには、1人削除してください。',
     locationPrompt:
-      '緊急のときに慌てないよう、保存のあとに位置情報の許可をたずねることがあります。',
+      '緊急時に慌てないよう、保存後に位置情報の許可をたずねることがあります。',
     name: '名前',
     phone: '電話番号',
     phoneHint:

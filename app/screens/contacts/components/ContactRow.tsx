@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import type { Contact } from '@/domain/tables';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 const TONES = ['teal', 'rose', 'violet', 'orange', 'indigo', 'green'] as const;
 
@@ -26,7 +26,7 @@ export function ContactRow({
 }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
   const formattedPhone = formatPhoneNumber(phone);
   return (
     <View style={styles.row}>
@@ -41,7 +41,7 @@ export function ContactRow({
           title={name}
           description={formattedPhone}
           trailing={
-            !isCompact && (
+            !isStacked && (
               <Icon name="pencil-outline" color={colors.onSurfaceVariant} />
             )
           }
