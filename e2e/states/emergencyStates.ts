@@ -25,6 +25,10 @@ function createLinkStep(
 }
 
 const scrollDown: Step = ({ scrollToEnd }) => scrollToEnd();
+const scrollToMiddleTopic: Step = ({ t, page }) =>
+  page
+    .getByRole('heading', { name: t('helplines.topics.domesticViolence') })
+    .evaluate(element => element.scrollIntoView());
 const pressHelp: Step = ({ clickTestId }) => clickTestId('sms-help-button');
 const confirmDialog: Step = ({ clickTestId }) =>
   clickTestId('dialog-confirm-button');
@@ -76,6 +80,12 @@ export const EMERGENCY_STATES: ScreenState[] = [
     scrollDown
   ),
   createState('helplines', 'contacts', openHelplines),
+  createState(
+    'helplines-middle',
+    'contacts',
+    openHelplines,
+    scrollToMiddleTopic
+  ),
   createState('helplines-end', 'contacts', openHelplines, scrollDown),
   createState('setup-pending', 'permissions-undetermined', openSetup),
   createState('setup-ready', 'contacts', openSetup),

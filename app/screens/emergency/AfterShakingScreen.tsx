@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
@@ -10,6 +11,7 @@ import { AFTER_SHAKING_STEPS } from '@/content/afterShakingSteps';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useDeferredSlice } from '@/hooks/useDeferredSlice';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 import { EmergencyHeader } from './components/EmergencyHeader';
 import { LargeButton } from './components/LargeButton';
@@ -19,6 +21,7 @@ import { TsunamiWarning } from './components/TsunamiWarning';
 export function AfterShakingScreen(): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useShowSnackbar();
+  const isStacked = useIsStacked();
   const steps = useDeferredSlice(AFTER_SHAKING_STEPS, 4);
   const checkedSteps = useAppStore(state => state.checkedSteps);
   const setCheckedSteps = useAppStore(state => state.setCheckedSteps);
@@ -45,13 +48,20 @@ export function AfterShakingScreen(): ReactElement {
           totalCount: AFTER_SHAKING_STEPS.length,
         })}
       />
-      <TsunamiWarning />
+      <TsunamiWarning hasDescription={!isStacked} />
     </>
   );
   return (
     <Screen header={header}>
       <ScrollContent>
         <TiltedBand color="emergencyHeader" />
+        {isStacked && (
+          <Notice
+            icon="tsunami"
+            tone="accent"
+            text={t('afterShaking.tsunami.description')}
+          />
+        )}
         <ListCard>
           {steps.map((step, index) => (
             <StepRow key={step} step={step} index={index} />

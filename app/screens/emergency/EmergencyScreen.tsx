@@ -8,6 +8,8 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
+import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
+import { GUTTER } from '@/constants/layout';
 import { FIRE_AND_AMBULANCE_NUMBER, POLICE_NUMBER } from '@/content/helplines';
 import { useShareText } from '@/hooks/useShareText';
 
@@ -123,7 +125,14 @@ export function EmergencyScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  statusTiles: { paddingTop: 6 },
-  band: { position: 'absolute', top: 36 },
-  contactsButton: { marginRight: -10 },
+  statusTiles: { paddingTop: 2 },
+  band: { position: 'absolute', top: 32 },
+  // The negative margins extend the target over the header's padding.
+  contactsButton: {
+    width: LARGE_TOUCH_SIZE,
+    height: LARGE_TOUCH_SIZE,
+    marginVertical: -8,
+    marginRight: -GUTTER,
+    paddingLeft: GUTTER,
+  },
 });

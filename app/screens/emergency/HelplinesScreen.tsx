@@ -39,7 +39,7 @@ export function HelplinesScreen(): ReactElement {
           ))}
         </ListCard>
         {topic !== 'mentalHealth' && (
-          <Notice icon="pound" text={t('helplines.dialByHand')} />
+          <Notice icon="dialpad" text={t('helplines.dialByHand')} />
         )}
       </View>
     );
@@ -88,7 +88,7 @@ export function HelplinesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { padding: CARD_GAP, gap: 10 },
+  introduction: { marginTop: CARD_GAP, padding: CARD_GAP, gap: 10 },
   topic: { marginTop: 18, gap: 8 },
   topicTitle: { marginHorizontal: 4 },
 });

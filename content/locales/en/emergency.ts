@@ -29,7 +29,7 @@ export const emergencyEn = {
         description: 'Breathing and family voices',
       },
       setup: {
-        title: 'Check my emergency set-up',
+        title: 'Emergency set-up',
         description: 'Try it without contacting anyone',
       },
     },
@@ -60,8 +60,8 @@ export const emergencyEn = {
     chooseRecipient: 'Choose who to text',
     locating: {
       title: 'Finding where you are',
-      safe: '“I’m safe” opens when the countdown ends, or sooner.',
-      help: '“I need help” opens when the countdown ends, or sooner.',
+      safe: 'Your “I’m safe” text opens within 10\u00a0seconds.',
+      help: 'Your “I need help” text opens within 10\u00a0seconds.',
       remaining_one: '1 second left',
       remaining_other: '{{count}} seconds left',
       skip: 'Send now without location',
@@ -74,11 +74,11 @@ export const emergencyEn = {
     },
     unavailable: {
       title: "This device can't send texts",
-      description: 'Share the message with another app, or call instead.',
+      description: 'Use another app, or call instead.',
     },
     failed: {
       title: "The text didn't go through",
-      description: 'Try again, or share the message with another app.',
+      description: 'Try again, or use another app.',
     },
     locationProblems: {
       denied:
@@ -100,7 +100,7 @@ export const emergencyEn = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     hint: 'No address? Read these out to 119.',
-    searching: 'Finding where you are. It is quicker outdoors or by a window.',
+    searching: 'Searching. It is quicker outdoors or by a window.',
     failed: "Your location couldn't be found. Messages still work without it.",
     undetermined: 'Allow location, so that your messages say where you are.',
     denied: "Location isn't allowed. Messages still work without it.",
@@ -117,7 +117,7 @@ export const emergencyEn = {
     stopAlarm: 'Stop alarm',
     lightHint: 'Keep this screen open, and turn its brightness up.',
     screenOnly: 'Screen only: the torch needs camera permission.',
-    alarmHint: 'The alarm is sounding. Disconnect any earphones.',
+    alarmHint: 'The alarm is sounding.\nDisconnect any earphones.',
     raiseVolume:
       'Turn the volume up with the side buttons, and disconnect any earphones.',
     alarmFailed:
@@ -129,7 +129,7 @@ export const emergencyEn = {
     ready: 'Ready',
     pending:
       "Let's get these ready while things are calm. Nobody will be contacted.",
-    complete: "You're all set. I feel much better now!",
+    complete: "You're all set.\nI feel much better now!",
     contacts: {
       ready_one: '1 person gets your messages',
       ready_other: '{{count}} people get your messages',
@@ -137,20 +137,20 @@ export const emergencyEn = {
     },
     location: {
       title: 'Location',
-      ready: 'Your messages say where you are',
-      missing: 'Lets your messages say where you are',
+      ready: 'Texts say where you are',
+      missing: 'Lets texts say where you are',
       disabled: 'Location is switched off on this phone',
     },
     camera: {
       title: 'Camera, for the torch',
-      ready: 'The torch flashes with the screen',
-      missing: 'Only switches the torch on. No picture is taken.',
+      ready: 'The torch flashes too',
+      missing: 'No picture is ever taken',
       allow: 'Allow camera',
     },
     tryTitle: 'Try it now',
     tryLight: {
       title: 'Try the light',
-      description: 'The screen and torch flash twice a second',
+      description: 'Flashes twice a second',
     },
     tryAlarm: {
       title: 'Try the alarm',

@@ -15,7 +15,7 @@ export const guidanceEn = {
     },
     dial: 'Call 171.',
     enterNumber:
-      'Enter the number your family agreed on, from its area code. A mobile number works.',
+      "Enter your family's agreed number with its area code. Mobiles work too.",
     familyNumbers: "Your family's numbers",
     practice: {
       title: 'Practice days',
@@ -25,7 +25,7 @@ export const guidanceEn = {
       january: '1–3 and 15–21 January',
       september: '30 August to 5 September',
     },
-    source: 'Sources: NTT East, NTT West, Government Public Relations Online',
+    source: 'Sources: NTT East, NTT West,\nGovernment Public Relations Online',
   },
   afterShaking: {
     title: 'After the shaking',

@@ -49,31 +49,31 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
       description: '番号を登録するか、メッセージアプリで宛先を選んでください。',
     },
     unreadable: {
-      title: '連絡先を読みこめません',
-      description: 'メッセージアプリで宛先を選べば送れます。',
+      title: '連絡先を開けません',
+      description: 'メッセージアプリで宛先を選べます。',
     },
     retryRead: '連絡先を読みなおす',
     chooseRecipient: '宛先を選んで送る',
     locating: {
       title: '現在地を確認中',
-      safe: '10秒以内に「無事です」のSMSを開きます。',
-      help: '10秒以内に「助けて」のSMSを開きます。',
+      safe: '「無事です」のSMSを、\n10秒以内に開きます。',
+      help: '「助けて」のSMSを、\n10秒以内に開きます。',
       remaining_other: 'あと{{count}}秒',
       skip: '現在地なしですぐ送る',
     },
     opened: {
-      safe: '「無事です」のSMSを開きました',
-      help: '「助けて」のSMSを開きました',
+      safe: '「無事です」の\nSMSを開きました',
+      help: '「助けて」の\nSMSを開きました',
       description:
-        'メッセージアプリで送信を押してください。届いたかどうかは、このアプリではわかりません。',
+        'SMSの画面で送信してください。\n届いたかどうかは確認できません。',
     },
     unavailable: {
-      title: 'この端末ではSMSを送れません',
-      description: 'ほかのアプリで送るか、電話をかけてください。',
+      title: 'この端末では\nSMSを送れません',
+      description: 'ほかのアプリか電話で伝えましょう。',
     },
     failed: {
       title: 'SMSを送れません',
-      description: 'もう一度試すか、ほかのアプリで送ってください。',
+      description: 'もう一度試すか、ほかのアプリを使って送ってください。',
     },
     locationProblems: {
       denied:
@@ -94,7 +94,7 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     lastKnown: '{{time}}時点の位置',
     latitude: '緯度',
     longitude: '経度',
-    hint: '住所が不明なら、119でこの数字を伝えます。',
+    hint: '住所が不明なら、この数字を119番へ。',
     searching: '現在地を確認しています。屋外や窓ぎわだと早く見つかります。',
     failed: '現在地を確認できません。SMSは現在地なしでも送れます。',
     undetermined: '位置情報を許可すると、SMSで現在地を伝えられます。',
@@ -111,9 +111,9 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     startAlarm: 'ブザー',
     stopAlarm: 'ブザー停止',
     lightHint: '画面を明るくして、開いたままに。',
-    screenOnly: '画面だけが光ります。背面のライトにはカメラの許可が必要です。',
-    alarmHint: 'ブザー作動中。イヤホンは外してください。',
-    raiseVolume: '音量を上げて、イヤホンを外してください。',
+    screenOnly: '画面だけが光ります。\n背面ライトはカメラの許可が必要です。',
+    alarmHint: 'ブザー作動中。\nイヤホンは外してください。',
+    raiseVolume: '音量を上げて、\nイヤホンを外してください。',
     alarmFailed:
       'ブザーを鳴らせませんでした。もう一度試すか、硬いものをたたいて知らせてください。',
   },
@@ -121,8 +121,8 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     title: '緊急時の準備',
     progress: '{{totalCount}}項目中 {{readyCount}}項目完了',
     ready: '準備OK',
-    pending: '落ちついている今のうちに準備しよう。だれにも連絡はいかないよ。',
-    complete: '準備はばっちり。これで安心だね！',
+    pending: '今のうちに準備しよう。\nだれにも連絡しないよ。',
+    complete: '準備はばっちり。\nこれで安心だね！',
     contacts: {
       ready_other: '{{count}}人にSMSを送れます',
       missing: '無事を知らせたい人を登録',
@@ -136,17 +136,17 @@ export const emergencyJa: JapaneseTranslation<typeof emergencyEn> = {
     camera: {
       title: 'カメラ（ライト用）',
       ready: '背面のライトも光ります',
-      missing: 'ライトをつけるためだけに使い、撮影はしません',
+      missing: 'ライト専用で、撮影はしません',
       allow: 'カメラを許可',
     },
     tryTitle: '試してみる',
     tryLight: {
       title: 'ライトを試す',
-      description: '画面とライトが1秒に2回点滅します',
+      description: '1秒に2回点滅します',
     },
     tryAlarm: {
       title: 'ブザーを試す',
-      description: 'マナーモードでも大音量で鳴ります',
+      description: 'マナーモードでも大音量です',
     },
     alarmWarning: {
       title: '大きな音が鳴ります',

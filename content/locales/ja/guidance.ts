@@ -9,7 +9,7 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
     record: {
       title: '伝言を残す',
       key: '「1」（録音）を押します。',
-      finish: '音声案内にしたがい、30秒以内で話します。',
+      finish: '案内のあと、30秒以内で話します。',
     },
     play: {
       title: '伝言を聞く',
@@ -29,7 +29,7 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
       january: '1月1日〜3日、1月15日〜21日',
       september: '8月30日〜9月5日',
     },
-    source: '出典：NTT東日本、NTT西日本、政府広報オンライン',
+    source: '出典：NTT東日本、NTT西日本、\n政府広報オンライン',
   },
   afterShaking: {
     title: '揺れがおさまったら',
@@ -37,20 +37,20 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
     tsunami: {
       title: '海や川の近くなら、すぐ高台へ',
       description:
-        '津波は警報より先に来ることがあります。バッグを取りに戻らないでください。',
+        '津波は警報より先に来ることがあります。\nバッグを取りに戻らないでください。',
     },
     steps: {
       protect: {
         title: 'まず身を守る',
-        description: '揺れが止まるまで、机の下などで待ちます。',
+        description: '揺れている間は机の下などで待ちます。',
       },
       fire: {
         title: '火の元を確かめる',
-        description: '火を止め、小さな火は落ちついて消します。',
+        description: '火を止め、小さな火は冷静に消します。',
       },
       shoes: {
         title: '靴をはく',
-        description: 'ガラスや倒れた家具に注意。外へ飛び出さないでください。',
+        description: 'ガラスや倒れた家具に注意。\n外へ飛び出すのは危険です。',
       },
       exit: {
         title: '出口を確保する',
@@ -63,19 +63,19 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
       },
       people: {
         title: '無事を確かめる',
-        description: 'まず家族、次に近所の人に声をかけます。',
+        description: 'まず家族、次に近所へ声をかけます。',
       },
       rescue: {
         title: '助け合う',
-        description: '消火、救出、手当ては、まわりと力を合わせます。',
+        description: '消火、救出、手当ては、\nまわりと力を合わせます。',
       },
       information: {
         title: '正しい情報を集める',
-        description: '行政、放送局、鉄道会社の情報を確かめます。',
+        description: '行政、放送局、鉄道会社の\n情報を確かめます。',
       },
       utilities: {
         title: '電気とガスを止める',
-        description: '家を出る前に、ブレーカーを切り、ガスの元栓を閉めます。',
+        description: '家を出る前にブレーカーを切り、ガスの元栓を閉めます。',
       },
       evacuate: {
         title: '危険が迫ったら避難',
@@ -92,9 +92,9 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
     exit: 'すぐホームに戻る',
     history:
       'かけた電話は通話履歴に残ります。スマホを見られる心配があるときは、あとで履歴を消してください。',
-    danger: 'いま危険なときは110番',
+    danger: 'いま危険なら110番',
     dialByHand:
-      '「#」の番号にかからないときは、電話アプリのキーパッドで「#」から順に押してください。一部のIP電話からはつながりません。',
+      '「#」の番号にかからないときは、電話アプリで「#」から順に押してください。一部のIP電話からはつながりません。',
     topics: {
       sexualViolence: '性暴力',
       domesticViolence: 'DV（パートナーからの暴力）',
@@ -139,7 +139,7 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
         description: '最寄りのDV相談窓口につながります。',
       },
       mentalHealth: {
-        name: 'こころの健康相談統一ダイヤル',
+        name: 'こころの健康相談\n統一ダイヤル',
         description:
           '地域の公的な窓口につながります。050の番号からはかけられません。',
       },
@@ -154,7 +154,8 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
       },
       ambulanceAdvice: {
         name: '救急車を呼ぶか迷ったら',
-        description: '使えない地域もあります。急ぐときは119にかけてください。',
+        description:
+          '使えない地域もあります。\n急ぐときは119にかけてください。',
       },
       childIllness: {
         name: '子どもの急な病気の相談',
@@ -162,7 +163,7 @@ export const guidanceJa: JapaneseTranslation<typeof guidanceEn> = {
       },
       policeAdvice: {
         name: '警察への相談',
-        description: '緊急ではない心配ごとに。時間は都道府県によります。',
+        description: '緊急ではない心配ごとに。\n時間は都道府県によります。',
       },
     },
   },

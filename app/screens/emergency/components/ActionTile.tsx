@@ -32,6 +32,24 @@ export function ActionTile({
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const isCall = variant === 'call';
+  const texts = (
+    <>
+      <AppText
+        variant={isCall ? 'heading' : 'subheading'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        style={styles.caption}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
+        {caption}
+      </AppText>
+    </>
+  );
   return (
     <TouchableCard
       aria-label={label}
@@ -46,21 +64,7 @@ export function ActionTile({
           size={isCompact ? 26 : 32}
         />
       )}
-      <View style={styles.text}>
-        <AppText
-          variant={isCall ? 'heading' : 'subheading'}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {caption}
-        </AppText>
-      </View>
+      {isCompact ? texts : <View style={styles.text}>{texts}</View>}
     </TouchableCard>
   );
 }
@@ -71,9 +75,17 @@ const styles = StyleSheet.create({
     minHeight: LARGE_TOUCH_SIZE + 4,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    rowGap: 0,
+    columnGap: 10,
     padding: 12,
   },
-  compactTile: { gap: 8, paddingVertical: 8 },
+  // The caption wraps below the icon, where it has the tile's full width.
+  compactTile: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 8,
+    paddingVertical: 8,
+  },
+  caption: { width: '100%' },
   text: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { MESSAGE_DIAL_NUMBER } from '@/content/helplines';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
@@ -23,7 +24,11 @@ export function DialSteps({
   const { menuKey, icon, tone } = MODES[mode];
   const { container, foreground } = useAppTheme().tones[tone];
   const renderDigits = (digits: string): ReactElement => (
-    <AppText variant="subheading" style={{ color: foreground }}>
+    <AppText
+      variant="subheading"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={{ color: foreground }}
+    >
       {digits}
     </AppText>
   );

@@ -7,6 +7,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
 import { CARD_GAP } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { HELPLINES } from '@/content/helplines';
 import type { HelplineId } from '@/content/helplines';
 import { useAppTheme } from '@/contexts/ThemeContext';
@@ -42,7 +43,12 @@ export function HelplineRow({
       <View style={styles.titleRow}>
         <View style={styles.text}>
           <AppText variant="label">{name}</AppText>
-          <AppText variant="heading">{phone}</AppText>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {phone}
+          </AppText>
         </View>
         <IconBadge
           icon="phone"

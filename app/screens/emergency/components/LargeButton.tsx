@@ -5,10 +5,24 @@ import { Button } from '@/components/Button';
 import type { ButtonProps } from '@/components/Button';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import { CARD_RADIUS } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
-/** A Button at the emergency area's touch size. */
-export function LargeButton({ style, ...props }: ButtonProps): ReactElement {
-  return <Button style={[styles.button, style]} {...props} />;
+/** A Button at the emergency area's touch size and text scale limit. */
+export function LargeButton({
+  icon,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const isStacked = useIsStacked();
+  return (
+    <Button
+      icon={isStacked ? undefined : icon}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={[styles.button, style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

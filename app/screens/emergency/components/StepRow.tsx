@@ -11,6 +11,7 @@ import { CARD_GAP } from '@/constants/layout';
 import type { AfterShakingStep } from '@/content/afterShakingSteps';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 interface StepRowProps {
   step: AfterShakingStep;
@@ -24,6 +25,7 @@ export const StepRow = memo(function StepRow({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const store = useStoreApi();
+  const isStacked = useIsStacked();
   const isChecked = useAppStore(state => state.checkedSteps.includes(step));
   const color = isChecked ? 'onSurfaceVariant' : 'onSurface';
 
@@ -41,16 +43,19 @@ export const StepRow = memo(function StepRow({
       onPress={toggleStep}
       style={styles.row}
     >
-      <AppText
-        variant="heading"
-        color={isChecked ? 'onSurfaceVariant' : 'error'}
-        isCentered
-        style={styles.number}
-      >
-        {index + 1}
-      </AppText>
+      {!isStacked && (
+        <AppText
+          variant="heading"
+          color={isChecked ? 'onSurfaceVariant' : 'error'}
+          isCentered
+          style={styles.number}
+        >
+          {index + 1}
+        </AppText>
+      )}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={color}>
+          {isStacked && `${index + 1}. `}
           {t(`afterShaking.steps.${step}.title`)}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">

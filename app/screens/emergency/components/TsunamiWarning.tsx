@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { CARD_GAP, CARD_RADIUS } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useGutter } from '@/hooks/useGutter';
 import { useIsCompact } from '@/hooks/useLayoutMode';
 
-/** It is pinned, so its text scale is capped to leave room for the steps. */
-const MAX_FONT_SCALE = 1.4;
-
-/** Continues the emergency header. */
-export function TsunamiWarning(): ReactElement {
+/** Continues the emergency header, so its text scale is capped to leave room for the steps. */
+export function TsunamiWarning({
+  hasDescription,
+}: {
+  hasDescription: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const gutter = useGutter();
@@ -34,17 +36,19 @@ export function TsunamiWarning(): ReactElement {
             role="heading"
             variant="rowTitle"
             color="onAccent"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {t('afterShaking.tsunami.title')}
           </AppText>
-          <AppText
-            variant="caption"
-            color="onAccent"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {t('afterShaking.tsunami.description')}
-          </AppText>
+          {hasDescription && (
+            <AppText
+              variant="caption"
+              color="onAccent"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {t('afterShaking.tsunami.description')}
+            </AppText>
+          )}
         </View>
       </View>
     </View>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+
+import { LargeButton } from '../components/LargeButton';
 
 interface DialByHandDialogProps {
   phone: string;
@@ -18,7 +20,14 @@ export function DialByHandDialog({
   return (
     <AppDialog
       title={t('emergency.dialByHand.title')}
-      actions={<Button label={t('common.close')} onPress={onDismiss} />}
+      actions={
+        <LargeButton
+          label={t('common.close')}
+          variant="tonal"
+          onPress={onDismiss}
+          style={styles.closeButton}
+        />
+      }
       onDismiss={onDismiss}
     >
       <AppText variant="title" isCentered selectable>
@@ -30,3 +39,7 @@ export function DialByHandDialog({
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  closeButton: { flex: 1 },
+});

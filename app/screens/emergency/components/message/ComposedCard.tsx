@@ -49,13 +49,6 @@ export function ComposedCard({
           text={t(`statusMessage.locationProblems.${locationProblem}`)}
         />
       )}
-      {!isOpened && (
-        <Card tone="neutral" style={styles.body}>
-          <AppText variant="caption" selectable>
-            {body}
-          </AppText>
-        </Card>
-      )}
       {outcome === 'failed' && (
         <LargeButton
           label={t('common.retry')}
@@ -75,6 +68,13 @@ export function ComposedCard({
         variant={outcome === 'unavailable' ? 'filled' : 'text'}
         onPress={() => onShare(body)}
       />
+      {!isOpened && (
+        <Card tone="neutral" style={styles.body}>
+          <AppText variant="caption" selectable>
+            {body}
+          </AppText>
+        </Card>
+      )}
     </MessageCard>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useIsCompact } from '@/hooks/useLayoutMode';
 
 import type { Signals } from '../../hooks/useSignals';
@@ -34,7 +33,7 @@ export function LightControls({
           variant="tonal"
           isSmall={isCompact}
           onPress={onToggleMode}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
           style={styles.button}
         />
         {canStartAlarm && (
@@ -45,7 +44,7 @@ export function LightControls({
             isSmall={isCompact}
             disabled={isAlarmOn}
             onPress={signals.startAlarm}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
             style={styles.button}
           />
         )}
@@ -57,7 +56,7 @@ export function LightControls({
           variant="emergency"
           isSmall={isCompact && isAlarmOn}
           onPress={signals.stopLight}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
           style={styles.button}
         />
         {isAlarmOn && (
@@ -67,7 +66,7 @@ export function LightControls({
             variant="emergency"
             isSmall={isCompact}
             onPress={signals.stopAlarm}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
             style={styles.button}
           />
         )}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -18,6 +17,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { usePermission } from '../../hooks/usePermission';
 import type { Signals } from '../../hooks/useSignals';
+import { LargeButton } from '../LargeButton';
 import { AlarmHint } from './AlarmHint';
 import { LightControls } from './LightControls';
 import { LightSurface } from './LightSurface';
@@ -91,11 +91,9 @@ export function LightView({
             </AppText>
           )}
           {status === 'denied' && (
-            <Button
+            <LargeButton
               label={t('common.openSettings')}
               variant="surface"
-              isSmall
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               onPress={() => systemSettings.open()}
               style={styles.settingsButton}
             />
