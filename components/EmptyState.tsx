@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from './AppText';
 import { MascotDisc } from './mascot/MascotDisc';
@@ -21,10 +22,18 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
+  const mascotSize = isCompact ? 104 : 140;
   return (
     <View style={styles.container}>
-      <MascotDisc pose={pose} size={isCompact ? 104 : 140} />
-      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+      <MascotDisc pose={pose} size={isStacked ? 64 : mascotSize} />
+      <AppText
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered>

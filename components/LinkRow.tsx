@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
+import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import { useAppTheme } from '@/contexts/ThemeContext';
 
 import { TouchableCard } from './Card';
@@ -64,5 +65,5 @@ export function LinkCard({
 const styles = StyleSheet.create({
   chevron: { marginHorizontal: -5 },
   row: { paddingVertical: 12 },
-  card: { padding: 14 },
+  card: { minHeight: LARGE_TOUCH_SIZE, justifyContent: 'center', padding: 14 },
 });

@@ -14,8 +14,8 @@ function SourceRow({ source }: { source: Source }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasTitle = 'title' in source;
-  const gloss = hasTitle && language === 'en' ? source.englishGloss : undefined;
-  const note = hasTitle ? gloss : t('sources.descriptionNote');
+  const glossKey = language === 'en' ? 'englishGloss' : 'japaneseGloss';
+  const note = hasTitle ? source[glossKey] : t('sources.descriptionNote');
   return (
     <View accessible style={styles.row}>
       <AppText variant="captionBold" color="primary">

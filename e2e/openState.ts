@@ -6,8 +6,20 @@ import type { Language } from '@/domain/tables';
 import type { Driver, ScreenState } from './states/ScreenState';
 
 const SETTLE_MS = 350;
-/** A virtualised list grows as it scrolls, so one pass does not reach its end. */
-const SCROLL_PASS_COUNT = 6;
+/** Longer than a batch of a virtualised list takes to render. */
+const SCROLL_SETTLE_MS = 500;
+
+/** Scrolls every scroll view to its end, and returns whether any of them moved. */
+function scrollViewsToEnd(): boolean {
+  let hasMoved = false;
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY !== 'auto') continue;
+    const previousTop = element.scrollTop;
+    element.scrollTop = element.scrollHeight;
+    hasMoved ||= element.scrollTop !== previousTop;
+  }
+  return hasMoved;
+}
 
 export function createDriver(page: Page, language: Language): Driver {
   return {
@@ -19,15 +31,9 @@ export function createDriver(page: Page, language: Language): Driver {
     clickTestId: testId =>
       page.getByTestId(testId).filter({ visible: true }).last().click(),
     scrollToEnd: async () => {
-      for (let pass = 0; pass < SCROLL_PASS_COUNT; pass += 1) {
-        await page.evaluate(() => {
-          for (const element of document.querySelectorAll('div')) {
-            if (getComputedStyle(element).overflowY === 'auto')
-              element.scrollTop = element.scrollHeight;
-          }
-        });
-        await page.waitForTimeout(150);
-      }
+      // A virtualised list grows as it scrolls, so one pass does not reach its end.
+      do await page.waitForTimeout(SCROLL_SETTLE_MS);
+      while (await page.evaluate(scrollViewsToEnd));
     },
   };
 }

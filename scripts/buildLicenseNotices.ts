@@ -14,6 +14,11 @@ const PACKAGING_FIELD_PATTERN = /^(Format|Upstream-Name|Files):.*\n( .*\n)*/gm;
 
 const ASSET_LICENSES = [
   { name: 'Zen Maru Gothic', license: 'OFL-1.1', file: 'zen-maru-gothic.txt' },
+  {
+    name: 'Material Design Icons',
+    license: 'Apache-2.0',
+    file: 'material-design-icons.txt',
+  },
   { name: 'tohoku-f01', license: 'CC-BY-4.0', file: 'tohoku-f01.txt' },
   { name: 'CMU ARCTIC SLT', license: 'EST-2003', file: 'cmu-slt.txt' },
 ];

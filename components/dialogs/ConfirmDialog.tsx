@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { AppDialog } from './AppDialog';
@@ -35,6 +37,7 @@ function BaseConfirmDialog({
         label={t('common.cancel')}
         variant="text"
         isSmall
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         disabled={isBusy}
         onPress={dialogProps.onDismiss}
       />
@@ -43,6 +46,7 @@ function BaseConfirmDialog({
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'filled'}
         isSmall
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         isBusy={isBusy}
         onPress={onConfirm}
         style={styles.confirmButton}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -60,6 +61,7 @@ export function ItemExpiry({
           icon="cart-plus"
           variant="text"
           isSmall
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           onPress={addToShoppingList}
           style={styles.button}
         />

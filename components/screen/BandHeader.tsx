@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useGutter } from '@/hooks/useGutter';
-import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from '../AppText';
 import { SosButton } from '../SosButton';
@@ -32,17 +32,21 @@ export function BandHeader({
   const backgroundColor = useAppTheme().colors[color];
   const gutter = useGutter();
   const isCompact = useIsCompact();
+  const isStacked = useIsStacked();
+  const titleVariant = isCompact ? 'heading' : 'title';
   return (
     <>
       <StatusBarInset backgroundColor={backgroundColor} />
       <View
         style={[styles.row, { backgroundColor, paddingHorizontal: gutter }]}
       >
-        {hasBackButton && <BackButton color="onHeader" />}
+        {hasBackButton && (
+          <BackButton color="onHeader" isLarge={color === 'emergencyHeader'} />
+        )}
         <View style={styles.text}>
           <AppText
             role="heading"
-            variant={isCompact ? 'heading' : 'title'}
+            variant={isStacked ? 'subheading' : titleVariant}
             color="onHeader"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >

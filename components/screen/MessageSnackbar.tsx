@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { SnackbarMessage } from '@/contexts/SnackbarContext';
 
 import { AppText } from '../AppText';
@@ -28,7 +29,12 @@ export function MessageSnackbar({
       contentStyle={styles.content}
     >
       <View style={styles.row}>
-        <AppText role="status" color="inverseOnSurface" style={styles.text}>
+        <AppText
+          role="status"
+          color="inverseOnSurface"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {message.text}
         </AppText>
         <View style={styles.row}>
@@ -41,7 +47,11 @@ export function MessageSnackbar({
                 onPress();
               }}
             >
-              <AppText variant="label" color="inversePrimary">
+              <AppText
+                variant="label"
+                color="inversePrimary"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {label}
               </AppText>
             </Touchable>
@@ -57,6 +67,7 @@ const styles = StyleSheet.create({
   snackbar: { margin: 0, borderRadius: 14 },
   content: { marginVertical: 0 },
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

@@ -13,6 +13,8 @@ interface TitledSource extends SourceBase {
   title: string;
   /** Present when `title` is Japanese. */
   englishGloss?: string;
+  /** Tells apart the sources that share a title. */
+  japaneseGloss?: string;
 }
 
 /** A page whose title is unknown; `description` is never shown as a title. */

@@ -60,7 +60,7 @@ export const BAG_SCENARIOS: Record<string, Scenario> = {
   usual: (_, today) => createUsualTables(today),
   family: () => ({
     profile: createProfile({
-      displayName: 'Wilhelmina Watanabe-',
+      displayName: 'Wilhelmina Takahashi',
       household: ['partner', 'children', 'parents', 'pets', 'pregnant'],
       householdCounts: { children: 2 },
       topWorry: 'familyCare',

@@ -46,7 +46,7 @@ export const bagEn = {
   },
   review: {
     title: 'Bag check',
-    description: 'Dates, batteries and sizes, every 3 months',
+    description: 'A look inside every 3 months',
     progress: '{{doneCount}} of {{totalCount}} checked',
     nextDate: 'Next review: {{date}}',
     finish: 'Finish the check',

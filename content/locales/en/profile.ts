@@ -108,7 +108,7 @@ export const profileEn = {
   },
   settings: {
     title: 'Settings',
-    description: 'Your answers, reminder, language, theme',
+    description: 'Answers, reminder, language',
     answers: 'Your answers',
     language: 'Language',
     theme: 'Theme',

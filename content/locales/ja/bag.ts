@@ -46,7 +46,7 @@ export const bagJa: JapaneseTranslation<typeof bagEn> = {
   },
   review: {
     title: 'バッグの点検',
-    description: '3か月ごとに、期限・電池・サイズを確認',
+    description: '3か月ごとに中身を確認',
     progress: '{{totalCount}}項目中 {{doneCount}}項目',
     nextDate: '次の点検：{{date}}',
     finish: '点検を終える',

@@ -8,6 +8,7 @@ import { CardSegment } from '@/components/CardSegment';
 import { IconBadge } from '@/components/IconBadge';
 import { SHOP_APPEARANCE } from '@/constants/appearance';
 import type { Shop } from '@/domain/items';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 
 interface ShopHeaderProps {
   shop: Shop;
@@ -19,10 +20,11 @@ export const ShopHeader = memo(function ShopHeader({
   itemCount,
 }: ShopHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   return (
     <CardSegment isFirst>
       <View style={styles.row}>
-        <IconBadge {...SHOP_APPEARANCE[shop]} size={38} />
+        {!isStacked && <IconBadge {...SHOP_APPEARANCE[shop]} size={38} />}
         <AppText role="heading" variant="subheading" style={styles.title}>
           {t(`shops.${shop}`)}
         </AppText>

@@ -13,6 +13,7 @@ import type { BagItem } from '@/content/items/bagItems';
 import { formatQuantity } from '@/content/items/formatQuantity';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useIsStacked } from '@/hooks/useLayoutMode';
 import {
   selectHousehold,
   selectIsItemChecked,
@@ -30,6 +31,7 @@ export const ShoppingRow = memo(function ShoppingRow({
 }: ShoppingRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isStacked = useIsStacked();
   const household = useAppStore(selectHousehold);
   const note = useAppStore(state => selectItemStates(state).get(item.id)?.note);
   const isChecked = useAppStore(state => selectIsItemChecked(state, item.id));
@@ -53,8 +55,9 @@ export const ShoppingRow = memo(function ShoppingRow({
               {note}
             </AppText>
           ) : null}
+          {quantity && isStacked ? <Tag label={quantity} /> : null}
         </View>
-        {quantity ? (
+        {quantity && !isStacked ? (
           <View style={styles.quantity}>
             <Tag label={quantity} />
           </View>
@@ -69,9 +72,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
+  text: { flex: 1, marginLeft: 2 },
   quantity: { maxWidth: '42%' },
 });
