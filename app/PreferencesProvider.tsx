@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { THEMES } from '@/constants/theme';
-import { I18N_INSTANCES, resolveLanguage } from '@/content/i18n';
+import { resolveLanguage } from '@/content/i18n';
 import { LanguageContext } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
@@ -30,11 +29,9 @@ export function PreferencesProvider({
   const theme = THEMES[themeMode === 'system' ? deviceScheme : themeMode];
   return (
     <LanguageContext value={language}>
-      <I18nextProvider i18n={I18N_INSTANCES[language]}>
-        <ThemeContext value={theme}>
-          <PaperProvider theme={theme}>{children}</PaperProvider>
-        </ThemeContext>
-      </I18nextProvider>
+      <ThemeContext value={theme}>
+        <PaperProvider theme={theme}>{children}</PaperProvider>
+      </ThemeContext>
     </LanguageContext>
   );
 }

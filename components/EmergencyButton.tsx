@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
 

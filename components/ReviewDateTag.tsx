@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '@/contexts/StoreContext';
 import { getReviewDate } from '@/domain/review';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Tag } from './Tag';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Source } from '@/content/sources/Source';
 import { SOURCES } from '@/content/sources/sources';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from './AppText';
 import { ListCard } from './ListCard';

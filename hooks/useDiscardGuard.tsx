@@ -6,9 +6,10 @@ import {
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+
+import { useTranslation } from './useTranslation';
 
 interface DiscardGuard {
   discardDialog: ReactElement | null;

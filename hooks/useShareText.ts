@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
+
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that opens the share sheet and reports a failure to the user. */
 export function useShareText(): (text: string) => void {

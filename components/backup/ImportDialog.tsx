@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import type { ExportFile } from '@/domain/backup/fileFormat';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';

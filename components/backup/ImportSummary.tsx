@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -7,6 +6,7 @@ import type { ExportFile } from '@/domain/backup/fileFormat';
 import { toLocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Notice } from '../Notice';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ExportResult } from '@/store/slices/backupSlice';
 
 /** Returns null after a complete export: the share sheet does not report whether the file was saved. */

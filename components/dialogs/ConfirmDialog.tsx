@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';

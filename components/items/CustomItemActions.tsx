@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from '../Button';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';

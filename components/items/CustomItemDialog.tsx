@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
@@ -10,6 +9,7 @@ import { LIMITS } from '@/domain/limits';
 import type { CustomItem } from '@/domain/tables';
 import { validateText } from '@/domain/text';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectIsCustomItemLimitReached } from '@/store/selectors';
 
 import { AppText } from '../AppText';

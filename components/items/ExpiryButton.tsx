@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { BagItem } from '@/content/items/bagItems';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectItemStates } from '@/store/selectors';
 
 import { Button } from '../Button';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
@@ -9,6 +8,7 @@ import { toDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/dates';
 import { createExpiryDate, getExpiryDayText } from '@/domain/expiry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectItemStates } from '@/store/selectors';
 
 import { Button } from '../Button';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BagItem } from '@/content/items/bagItems';
@@ -8,6 +7,7 @@ import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { isApplicable } from '@/domain/plan';
 import type { ItemState } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold } from '@/store/selectors';
 
 import { AppText } from '../AppText';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
@@ -10,6 +9,7 @@ import type { LocalDate } from '@/domain/dates';
 import { getExpiryStatus } from '@/domain/expiry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from '../Button';
 import { Tag } from '../Tag';

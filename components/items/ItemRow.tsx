@@ -1,6 +1,5 @@
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,6 +11,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { isApplicable } from '@/domain/plan';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold, selectItemStates } from '@/store/selectors';
 
 import { AppText } from '../AppText';

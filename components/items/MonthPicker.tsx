@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ChoiceChip } from '../ChoiceChip';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { LIMITS } from '@/domain/limits';
 import { validateText } from '@/domain/text';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { TextField } from '../TextField';

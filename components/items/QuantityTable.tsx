@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BagItem } from '@/content/items/bagItems';
@@ -8,6 +7,7 @@ import type { StorageLocation } from '@/content/items/ItemDefinition';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold } from '@/store/selectors';
 
 import { AppText } from '../AppText';

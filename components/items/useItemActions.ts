@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -8,6 +6,7 @@ import type { SnackbarAction } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { UNCHECKED_FIELDS } from '@/domain/items';
 import type { ItemState } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectItemStates } from '@/store/selectors';
 
 import { useOpenExpiryDialog } from './ExpiryDialogProvider';

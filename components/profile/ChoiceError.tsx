@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AnswerError } from '@/domain/profileDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ErrorText } from '../ErrorText';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HOUSEHOLD_ICONS } from '@/constants/appearance';
@@ -12,6 +11,7 @@ import {
 import { LIMITS } from '@/domain/limits';
 import { HOUSEHOLD_ANSWERS } from '@/domain/tables';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Card } from '../Card';
 import { Stepper } from '../Stepper';

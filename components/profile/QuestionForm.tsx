@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { isPregnant } from '@/domain/household';
 import { LIMITS } from '@/domain/limits';
 import type { AnswerError, Question } from '@/domain/profileDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';

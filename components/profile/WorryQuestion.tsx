@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { WORRY_ICONS } from '@/constants/appearance';
 import { WORRIES } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ChoiceCard } from './ChoiceCard';
 import type { QuestionProps } from './QuestionProps';

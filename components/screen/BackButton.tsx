@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { IconButton } from '../IconButton';
 

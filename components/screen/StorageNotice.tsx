@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
@@ -8,6 +7,7 @@ import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGutter } from '@/hooks/useGutter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function useRefusedChangeNotice(): void {
   const { t } = useTranslation();

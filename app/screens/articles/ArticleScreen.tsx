@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BandHeader } from '@/components/screen/BandHeader';
 import { Screen } from '@/components/screen/Screen';
 import { getArticle } from '@/content/articles/articles';
 import type { ArticleId } from '@/content/articles/catalog';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ArticleContent } from './components/ArticleContent';
 

@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 
@@ -15,6 +14,7 @@ import { ARTICLES } from '@/content/articles/articles';
 import { searchArticles } from '@/content/articles/searchArticles';
 import type { ArticleMatch } from '@/content/articles/searchArticles';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ArticleCard } from './components/ArticleCard';
 import { ListCaption } from './components/ListCaption';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -20,6 +19,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectProgress } from '@/store/selectors';
 
 import { Confetti } from './components/Confetti';

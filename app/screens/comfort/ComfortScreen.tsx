@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import { THEMES } from '@/constants/theme';
 import type { ComfortMode } from '@/content/comfort/ComfortClip';
 import { ThemeContext } from '@/contexts/ThemeContext';
 import { useGutter } from '@/hooks/useGutter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Caption } from './components/Caption';
 import { MascotStage } from './components/MascotStage';

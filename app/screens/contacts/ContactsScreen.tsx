@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Fab } from '@/components/Fab';
 import { ListCard } from '@/components/ListCard';
@@ -13,6 +12,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { isContactListFull } from '@/domain/contacts';
 import { LIMITS } from '@/domain/limits';
 import type { Contact } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ContactRow } from './components/ContactRow';
 import { NoContactsCard } from './components/NoContactsCard';

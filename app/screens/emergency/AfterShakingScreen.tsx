@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
@@ -12,6 +11,7 @@ import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useDeferredSlice } from '@/hooks/useDeferredSlice';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { EmergencyHeader } from './components/EmergencyHeader';
 import { LargeButton } from './components/LargeButton';

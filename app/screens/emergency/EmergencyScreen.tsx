@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Deferred } from '@/components/Deferred';
@@ -12,6 +11,7 @@ import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import { GUTTER } from '@/constants/layout';
 import { FIRE_AND_AMBULANCE_NUMBER, POLICE_NUMBER } from '@/content/helplines';
 import { useShareText } from '@/hooks/useShareText';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ActionTile } from './components/ActionTile';
 import { EmergencyHeader } from './components/EmergencyHeader';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { SetupOverview } from './components/SetupOverview';
 import { AlarmControls } from './components/signals/AlarmControls';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { TiltedBand } from '@/components/screen/TiltedBand';
 import { CARD_GAP } from '@/constants/layout';
 import { HELPLINE_TOPICS, POLICE_NUMBER } from '@/content/helplines';
 import type { HelplineTopic } from '@/content/helplines';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { EmergencyHeader } from './components/EmergencyHeader';
 import { HelplineRow } from './components/HelplineRow';

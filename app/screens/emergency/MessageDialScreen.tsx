@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { MESSAGE_DIAL_NUMBER } from '@/content/helplines';
 import { useAppStore } from '@/contexts/StoreContext';
 import { isPracticeDay } from '@/domain/messageDial';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DialSteps } from './components/DialSteps';
 import { EmergencyHeader } from './components/EmergencyHeader';

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RestoreButton } from '@/components/backup/RestoreButton';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { CallButtons } from './components/CallButtons';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { EmergencyButton } from '@/components/EmergencyButton';
 import { MascotDisc } from '@/components/mascot/MascotDisc';
 import { Screen } from '@/components/screen/Screen';
 import { StatusBarInset } from '@/components/screen/StatusBarInset';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation();

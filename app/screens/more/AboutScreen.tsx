@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -14,6 +13,7 @@ import { BandHeader } from '@/components/screen/BandHeader';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useTranslation } from '@/hooks/useTranslation';
 import { version } from '@/package.json';
 
 import { CreditList } from './components/CreditList';

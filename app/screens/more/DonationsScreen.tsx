@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
 import { MascotHero } from '@/components/mascot/MascotHero';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useServices } from '@/contexts/ServicesContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DonationRow } from './components/DonationRow';
 import { DonationTotal } from './components/DonationTotal';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ChoiceError } from '@/components/profile/ChoiceError';
@@ -14,6 +13,7 @@ import { EMPTY_DRAFT, isDraftComplete } from '@/domain/profileDraft';
 import type { Question } from '@/domain/profileDraft';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useProfileDraft } from '@/hooks/useProfileDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface EditAnswerScreenProps {
   route: { params: { question: Question } };

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { CardSegment } from '@/components/CardSegment';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useListProps } from '@/components/screen/ScrollContent';
 import { PACKAGE_NOTICES } from '@/content/credits/licenseNotices';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LibrariesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -8,6 +7,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { Tag } from '@/components/Tag';
 import { findLicenseNotice } from '@/content/credits/licenseNotices';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function LicenseScreen({
   route: {

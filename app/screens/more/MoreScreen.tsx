@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Deferred } from '@/components/Deferred';
 import { LinkRow } from '@/components/LinkRow';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { SectionTitle } from '@/components/SectionTitle';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DeleteProfileRow } from './components/DeleteProfileRow';
 import { ExportRow } from './components/ExportRow';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/screen/Screen';
@@ -10,6 +9,7 @@ import { formatPeriod, formatYen } from '@/content/donations/formatDonation';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ZoomableImage } from './components/ZoomableImage';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReminderNotice } from '@/components/ReminderNotice';
 import { Screen } from '@/components/screen/Screen';
@@ -9,6 +8,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAppStore } from '@/contexts/StoreContext';
 import { THEME_MODES } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AnswerList } from './components/AnswerList';
 

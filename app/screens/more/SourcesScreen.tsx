@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,7 @@ import { useListProps } from '@/components/screen/ScrollContent';
 import { SourceList } from '@/components/SourceList';
 import { CARD_GAP } from '@/constants/layout';
 import { SOURCES } from '@/content/sources/sources';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const PUBLISHER_GROUPS = [
   ...new Set(SOURCES.map(source => source.publisher.en)),

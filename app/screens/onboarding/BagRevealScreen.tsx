@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -15,6 +14,7 @@ import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { getNextUpItems, getPriorityReason } from '@/domain/plan';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
 
 export function BagRevealScreen(): ReactElement | null {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -19,6 +18,7 @@ import { useProfileDraft } from '@/hooks/useProfileDraft';
 
 import { QuestionHero } from './components/QuestionHero';
 import { RestoreButton } from '@/components/backup/RestoreButton';
+import { useTranslation } from '@/hooks/useTranslation';
 import { StepHeader } from './components/StepHeader';
 
 export function OnboardingScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Fab } from '@/components/Fab';
 import { BandHeader } from '@/components/screen/BandHeader';
 import { Screen } from '@/components/screen/Screen';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { PeriodDraft } from '@/domain/periodEntry';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { PeriodLog } from './components/PeriodLog';
 import { PeriodDialog } from './modals/PeriodDialog';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useListProps } from '@/components/screen/ScrollContent';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
 import { useOpenBag } from '@/hooks/useOpenBag';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectExpiryGroups } from '@/store/selectors';
 
 import { LiveItemRow } from './components/LiveItemRow';

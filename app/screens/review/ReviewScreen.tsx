@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { BandHeader } from '@/components/screen/BandHeader';
@@ -14,6 +13,7 @@ import { useStoreApi } from '@/contexts/StoreContext';
 import { getReviewDate } from '@/domain/review';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useDeferredSlice } from '@/hooks/useDeferredSlice';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ReviewStep } from './components/ReviewStep';
 import { StepDetails } from './components/StepDetails';

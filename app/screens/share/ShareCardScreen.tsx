@@ -1,6 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useWindow } from '@/contexts/WindowContext';
 import { isCheckedOn } from '@/domain/items';
 import { useGutter } from '@/hooks/useGutter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
 
 import { PrivateItemPicker } from './components/PrivateItemPicker';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { VoiceClip } from '@/domain/tables';
 import { findEmptySlot } from '@/domain/voices';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { NoVoices } from './components/NoVoices';
 import { SlotGrid } from './components/SlotGrid';

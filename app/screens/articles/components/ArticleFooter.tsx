@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/items/ItemRow';
 import { ListCard } from '@/components/ListCard';
@@ -8,6 +7,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SourceList } from '@/components/SourceList';
 import type { Article } from '@/content/articles/articles';
 import { BUNDLED_ITEMS } from '@/content/items/bagItems';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ReadMark } from './ReadMark';
 

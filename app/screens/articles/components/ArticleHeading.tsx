@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { CARD_GAP } from '@/constants/layout';
 import type { Article } from '@/content/articles/articles';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ArticleHeadingProps {
   article: Article;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '@/components/SectionTitle';
 import type { ArticleMatch } from '@/content/articles/searchArticles';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { selectIsRead } from '../selectors';
 

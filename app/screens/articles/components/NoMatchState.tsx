@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { TopicSelection } from './TopicFilter';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { TouchableCard } from '@/components/Card';
 import { CheckMark } from '@/components/CheckMark';
 import type { Article } from '@/content/articles/articles';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { selectIsRead } from '../selectors';
 

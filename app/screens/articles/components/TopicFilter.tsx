@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { ARTICLE_TOPICS } from '@/domain/articles';
 import { useGutter } from '@/hooks/useGutter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const TOPIC_SELECTIONS = ['all', ...ARTICLE_TOPICS] as const;
 export type TopicSelection = (typeof TOPIC_SELECTIONS)[number];

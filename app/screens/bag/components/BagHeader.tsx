@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BandHeader } from '@/components/screen/BandHeader';
 import { getWeightGrams } from '@/domain/quantity';
 import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 import {
   selectCheckedItems,

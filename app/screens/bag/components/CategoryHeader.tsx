@@ -1,6 +1,5 @@
 import { memo, useCallback } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import type { Category } from '@/domain/items';
 import { getProgress } from '@/domain/plan';
 import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 import { selectItemStates, selectRequiredItems } from '@/store/selectors';
 

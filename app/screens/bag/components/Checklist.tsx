@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 
@@ -20,6 +19,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import type { Category } from '@/domain/items';
 import { getNextUpItems } from '@/domain/plan';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 import {
   selectItemStates,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
 import { CARD_GAP } from '@/constants/layout';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { WeightCard } from './WeightCard';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BagMode } from '@/app/navigation/routeTypes';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectUncheckedItems } from '@/store/selectors';
 
 interface ModeSwitchProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Fab } from '@/components/Fab';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import { useShareText } from '@/hooks/useShareText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold, selectUncheckedItems } from '@/store/selectors';
 
 import { formatShoppingList } from '../formatShoppingList';

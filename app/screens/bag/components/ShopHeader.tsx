@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { SHOP_APPEARANCE } from '@/constants/appearance';
 import type { Shop } from '@/domain/items';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ShopHeaderProps {
   shop: Shop;

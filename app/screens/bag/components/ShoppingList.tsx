@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ListRenderItemInfo } from 'react-native';
 
@@ -11,6 +10,7 @@ import { CARD_GAP } from '@/constants/layout';
 import type { BagItem } from '@/content/items/bagItems';
 import type { Shop } from '@/domain/items';
 import { groupByShop } from '@/domain/shoppingList';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useListedItems } from '../hooks/useListedItems';
 import { ShopHeader } from './ShopHeader';

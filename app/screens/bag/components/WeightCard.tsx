@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,6 +8,7 @@ import { RowContent } from '@/components/RowContent';
 import { useAppStore } from '@/contexts/StoreContext';
 import { isPregnant } from '@/domain/household';
 import { getWeightGrams, getWeightGuideGrams } from '@/domain/quantity';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold, selectRequiredItems } from '@/store/selectors';
 
 import { formatKilograms } from '../formatKilograms';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CustomItemDialog } from '@/components/items/CustomItemDialog';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { LIMITS } from '@/domain/limits';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectIsCustomItemLimitReached } from '@/store/selectors';
 
 interface AddItemDialog {

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -12,6 +11,7 @@ import { VIEW_BOX } from '@/components/mascot/poses';
 import { MASCOT_COLORS } from '@/constants/colors';
 import { useIsMotionReduced } from '@/contexts/ReducedMotionContext';
 import { useLoopAnimation } from '@/hooks/useLoopAnimation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const TAIL_DURATION_MS = 6000;
 

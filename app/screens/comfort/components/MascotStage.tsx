@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { Cue } from '@/content/comfort/ComfortClip';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useStrokeGesture } from '../hooks/useStrokeGesture';
 import { BreathingDisc } from './BreathingDisc';

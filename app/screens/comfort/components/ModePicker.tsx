@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { COMFORT_MODES } from '@/content/comfort/ComfortClip';
 import type { ComfortMode } from '@/content/comfort/ComfortClip';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const ICONS: Record<ComfortMode, IconName> = {
   count: 'numeric',

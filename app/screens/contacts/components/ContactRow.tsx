@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import type { Contact } from '@/domain/tables';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const TONES = ['teal', 'rose', 'violet', 'orange', 'indigo', 'green'] as const;
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Notice } from '@/components/Notice';
@@ -18,6 +17,7 @@ import {
 } from '@/domain/phoneNumbers';
 import type { Contact } from '@/domain/tables';
 import { validateText } from '@/domain/text';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ContactDialogProps {
   /** The contact to edit; omit it to add one. */

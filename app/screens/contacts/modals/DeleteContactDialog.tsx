@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
 import type { Contact } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface DeleteContactDialogProps {
   contact: Contact;

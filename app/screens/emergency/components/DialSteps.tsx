@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { MESSAGE_DIAL_NUMBER } from '@/content/helplines';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const MODES = {
   record: { menuKey: '1', icon: 'microphone', tone: 'rose' },

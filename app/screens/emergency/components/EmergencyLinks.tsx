@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/LinkRow';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const LINKS = [
   { key: 'messageDial', route: 'MessageDial', icon: 'voicemail' },

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { HELPLINES } from '@/content/helplines';
 import type { HelplineId } from '@/content/helplines';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface HelplineRowProps {
   helplineId: HelplineId;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { classifyFix, formatAccuracy, formatDegrees } from '@/domain/location';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useLocationAction } from '../hooks/useLocationAction';
 import { useNow } from '../hooks/useNow';

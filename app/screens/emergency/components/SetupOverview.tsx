@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useSetupChecks } from '../hooks/useSetupChecks';
 import { SetupRow } from './SetupRow';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { RowContent } from '@/components/RowContent';
 import type { IconName } from '@/constants/icons';
 import { useAppTheme } from '@/contexts/ThemeContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { SetupAction } from '../hooks/useLocationAction';
 

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +11,7 @@ import type { AfterShakingStep } from '@/content/afterShakingSteps';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface StepRowProps {
   step: AfterShakingStep;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useGutter } from '@/hooks/useGutter';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Continues the emergency header, so its text scale is capped to leave room for the steps. */
 export function TsunamiWarning({

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/contexts/ServicesContext';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LocationPermission } from '@/services/LocationProvider';
 
 export interface SetupAction {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { SetupCheck } from '../components/SetupRow';
 import { useLocationAction } from './useLocationAction';

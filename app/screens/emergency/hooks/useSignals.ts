@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { KeepAwakeTag } from '@/services/KeepAwake';
 
 export interface Signals {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface AlarmWarningDialogProps {
   onConfirm: () => void;

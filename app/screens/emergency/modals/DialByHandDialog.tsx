@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AppDialog } from '@/components/dialogs/AppDialog';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { LargeButton } from '../components/LargeButton';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { ReviewDateTag } from '@/components/ReviewDateTag';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { CardHeading } from './CardHeading';
 

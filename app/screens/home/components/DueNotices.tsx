@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/LinkRow';
 import { ReminderNotice } from '@/components/ReminderNotice';
 import { useAppStore } from '@/contexts/StoreContext';
 import { isReviewDue } from '@/domain/review';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectExpiryGroups, selectProgress } from '@/store/selectors';
 
 /** Notices about expiry dates, a due review and disabled reminders. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MascotHero } from '@/components/mascot/MascotHero';
 import type { MascotPose } from '@/components/mascot/poses';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useDayPeriod } from '../hooks/useDayPeriod';
 import { selectDayStatus } from '../selectors';

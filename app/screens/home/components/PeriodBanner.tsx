@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createSelector } from 'reselect';
 
@@ -11,6 +10,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { isSupplyReminderDue } from '@/domain/cycle';
 import { useOpenBag } from '@/hooks/useOpenBag';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppState } from '@/store/AppState';
 
 const selectIsReminderDue = createSelector(

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/LinkRow';
 import { useAppStore } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();

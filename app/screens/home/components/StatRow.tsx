@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useDeferredAppStore } from '@/hooks/useDeferredAppStore';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 import { useOpenBag } from '@/hooks/useOpenBag';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectProgress, selectStreakCount } from '@/store/selectors';
 
 import { useEasedRatio } from '../hooks/useEasedRatio';

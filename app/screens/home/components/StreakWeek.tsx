@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { getStreakWeek } from '@/domain/streak';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function StreakWeek(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -15,6 +14,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useIsCompact } from '@/hooks/useLayoutMode';
 import { useThrottledPress } from '@/hooks/useThrottledPress';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectHousehold } from '@/store/selectors';
 
 import { CardHeading } from './CardHeading';

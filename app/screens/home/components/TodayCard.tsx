@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/LinkRow';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useOpenBag } from '@/hooks/useOpenBag';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { selectDayStatus, selectSuggestedItem } from '../selectors';
 import { CompleteCard } from './CompleteCard';

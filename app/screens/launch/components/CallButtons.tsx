@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FIRE_AND_AMBULANCE_NUMBER, POLICE_NUMBER } from '@/content/helplines';
 import { useServices } from '@/contexts/ServicesContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const PHONE_NUMBERS = {
   police: POLICE_NUMBER,

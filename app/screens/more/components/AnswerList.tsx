@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
@@ -10,6 +9,7 @@ import { getDependentCount, isCountedAnswer } from '@/domain/household';
 import { QUESTIONS } from '@/domain/profileDraft';
 import type { Question } from '@/domain/profileDraft';
 import type { Profile } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const APPEARANCE: Record<Question, Appearance> = {
   household: { icon: 'home-heart', tone: 'primary' },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/LinkRow';
 import { ListCard } from '@/components/ListCard';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const ASSET_CREDITS = [
   { key: 'font', name: 'Zen Maru Gothic', icon: 'format-font' },

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowReplacementResult } from '@/components/backup/useShowReplacementResult';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -8,6 +7,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Notice } from '@/components/Notice';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** A successful deletion unmounts this dialog, because onboarding replaces the tabs. */
 export function DeleteProfileDialog({

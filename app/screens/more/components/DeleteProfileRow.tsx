@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/LinkRow';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { RowContent } from '@/components/RowContent';
 import type { DonationReport } from '@/content/donations/donationReports';
 import { formatYen } from '@/content/donations/formatDonation';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function DonationTotal({
   reports,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useExport } from '@/components/backup/useExport';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { TaskRow } from './TaskRow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useImport } from '@/components/backup/useImport';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { TaskRow } from './TaskRow';
 

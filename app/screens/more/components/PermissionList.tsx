@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { InfoRow } from './InfoRow';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { QUESTIONS } from '@/domain/profileDraft';
 import type { Question } from '@/domain/profileDraft';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const POSES: Record<Question, MascotPose> = {
   household: 'idle',

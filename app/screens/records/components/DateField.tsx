@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import type { LocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface DateFieldProps {
   label: string;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import type { MascotPose } from '@/components/mascot/poses';
 import { Notice } from '@/components/Notice';
 import { CARD_GAP } from '@/constants/layout';
 import { useAppStore, useStoreApi } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { usePeriodActions } from '../hooks/usePeriodActions';
 import { selectRecordsStatus } from '../selectors';

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { useListProps } from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { PeriodDraft } from '@/domain/periodEntry';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { selectCycleSummary } from '../selectors';
 import { Overview } from './Overview';

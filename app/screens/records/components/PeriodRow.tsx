@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import type { LocalDate } from '@/domain/dates';
 import { getCycleDay, isPeriodOngoing } from '@/domain/periodEntry';
 import type { PeriodDraft } from '@/domain/periodEntry';
 import type { PeriodEntry } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useRangeFormatter } from '../hooks/useRangeFormatter';
 import { CycleBar } from './CycleBar';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { RowContent } from '@/components/RowContent';
 import { useAppStore } from '@/contexts/StoreContext';
 import { coversDate, getCycleDay, isPeriodOngoing } from '@/domain/periodEntry';
 import { useThrottledPress } from '@/hooks/useThrottledPress';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { usePeriodActions } from '../hooks/usePeriodActions';
 import { selectCycleSummary } from '../selectors';

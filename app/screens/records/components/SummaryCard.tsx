@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +11,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '@/domain/cycle';
 import type { CycleForecast } from '@/domain/cycle';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useRangeFormatter } from '../hooks/useRangeFormatter';
 import { selectCycleSummary } from '../selectors';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { toLocalDate } from '@/domain/dates';
 import type { PeriodEntry } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface PeriodActions {
   startToday: () => Promise<void>;

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { toDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/dates';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const YEAR_MONTH_LENGTH = 'yyyy-MM'.length;
 

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
@@ -19,6 +18,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { toDate, toLocalDate } from '@/domain/dates';
 import type { LocalDate } from '@/domain/dates';
 import { coversDate } from '@/domain/periodEntry';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const SELECTABLE_YEAR_COUNT = 15;
 /** The month header, the weekday names and six weeks. */

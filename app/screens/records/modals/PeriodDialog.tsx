@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -10,6 +9,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { validatePeriod } from '@/domain/periodEntry';
 import type { PeriodDraft, PeriodField } from '@/domain/periodEntry';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DateField } from '../components/DateField';
 import { usePeriodActions } from '../hooks/usePeriodActions';

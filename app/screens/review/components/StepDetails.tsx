@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useExport } from '@/components/backup/useExport';
@@ -10,6 +9,7 @@ import { Tag } from '@/components/Tag';
 import { useLanguage } from '@/contexts/LanguageContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectExpiryGroups, selectRequiredItems } from '@/store/selectors';
 
 import type { StepKey } from '../reviewSteps';

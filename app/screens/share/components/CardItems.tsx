@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -8,6 +7,7 @@ import { CATEGORY_APPEARANCE } from '@/constants/appearance';
 import { PALETTES, TONES } from '@/constants/colors';
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { CardText } from './CardText';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { BagItem } from '@/content/items/bagItems';
 import { useLanguage } from '@/contexts/LanguageContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface PrivateItemPickerProps {
   items: readonly BagItem[];

@@ -1,5 +1,4 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
@@ -12,6 +11,7 @@ import {
 import type { BagItem } from '@/content/items/bagItems';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectProgress, selectStreakCount } from '@/store/selectors';
 
 import { CardItems } from './CardItems';

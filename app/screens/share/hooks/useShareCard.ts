@@ -1,5 +1,4 @@
 import type { RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -7,6 +6,7 @@ import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useStoreApi } from '@/contexts/StoreContext';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useShareText } from '@/hooks/useShareText';
+import { useTranslation } from '@/hooks/useTranslation';
 import { selectProgress } from '@/store/selectors';
 
 const IMAGE_SIZE = { width: 1080, height: 1920 };

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useWindow } from '@/contexts/WindowContext';
 import { LIMITS } from '@/domain/limits';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RecordingProgress } from '@/services/VoiceRecorder';
 
 import { getSlotPicture } from '../slotPictures';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function MicrophoneDeniedStep({
   onRetry,

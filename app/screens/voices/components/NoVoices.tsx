@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { useAppStore } from '@/contexts/StoreContext';
 import { LIMITS } from '@/domain/limits';
 import { VOICE_SLOTS } from '@/domain/voices';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { getSlotPicture } from '../slotPictures';
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { PlaybackStatus } from '../hooks/useVoicePlayback';
 

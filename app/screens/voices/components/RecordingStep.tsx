@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { LIMITS } from '@/domain/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RecordingProgress } from '@/services/VoiceRecorder';
 
 import type { RecordingProblem } from '../hooks/useVoiceRecording';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +11,7 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import type { VoiceClip } from '@/domain/tables';
 import { VOICE_SLOTS, findEmptySlot } from '@/domain/voices';
 import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { getSlotPicture } from '../slotPictures';
 

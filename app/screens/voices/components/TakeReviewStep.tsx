@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsCompact } from '@/hooks/useLayoutMode';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Take } from '@/services/VoiceRecorder';
 
 import type { VoiceLabel } from '../hooks/useVoiceLabel';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { RowContent } from '@/components/RowContent';
 import type { VoiceClip } from '@/domain/tables';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DeleteVoiceDialog } from '../modals/DeleteVoiceDialog';
 import { RenameVoiceDialog } from '../modals/RenameVoiceDialog';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LIMITS } from '@/domain/limits';
 import type { VoiceClip } from '@/domain/tables';
 import { findEmptySlot } from '@/domain/voices';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { VoiceEditCard } from './VoiceEditCard';
 

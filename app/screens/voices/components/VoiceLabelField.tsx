@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { TextField } from '@/components/TextField';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { VoiceLabel } from '../hooks/useVoiceLabel';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { GUTTER } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useWindow } from '@/contexts/WindowContext';
 import type { VoiceClip } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { PlaybackStatus } from '../hooks/useVoicePlayback';
 import { getSlotPicture } from '../slotPictures';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/domain/limits';
 import { validateText } from '@/domain/text';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export interface VoiceLabel {
   text: string;

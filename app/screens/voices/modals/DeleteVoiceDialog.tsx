@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { VoiceClip } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface DeleteVoiceDialogProps {
   voice: VoiceClip;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { VoiceClip } from '@/domain/tables';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { VoiceLabelField } from '../components/VoiceLabelField';
 import { useVoiceLabel } from '../hooks/useVoiceLabel';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { LIMITS } from '@/domain/limits';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface SlotsFullDialogProps {
   onEdit: () => void;

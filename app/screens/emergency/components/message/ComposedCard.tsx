@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { MessageFlow } from '../../messaging/createMessageFlow';
 import type { ComposedMessage } from '../../messaging/MessageState';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
 import { useAppStore } from '@/contexts/StoreContext';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { formatPhoneNumber } from '@/domain/phoneNumbers';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface ContactButtonsProps {
   openedPhones: readonly string[];

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { ProgressRing } from '@/components/ProgressRing';
 import type { StatusKind } from '@/content/formatStatusMessage';
 import { LOCATION_TIMEOUT_MS } from '@/domain/location';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useNow } from '../../hooks/useNow';
 import type { MessageFlow } from '../../messaging/createMessageFlow';

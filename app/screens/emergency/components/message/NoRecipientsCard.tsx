@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '@/components/IconBadge';
 import type { StatusKind } from '@/content/formatStatusMessage';
 import { useStoreApi } from '@/contexts/StoreContext';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { MessageFlow } from '../../messaging/createMessageFlow';
 import { LargeButton } from '../LargeButton';

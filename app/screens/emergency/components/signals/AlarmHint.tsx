@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function AlarmHint({
   isVolumeRaised,

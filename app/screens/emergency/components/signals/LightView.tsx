@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { usePermission } from '../../hooks/usePermission';
 import type { Signals } from '../../hooks/useSignals';
