@@ -18,6 +18,9 @@ const LIST_PROPS = {
   removeClippedSubviews: false,
 };
 
+/** For a list that can hold 100 rows or more: 2 screens on either side. */
+export const LONG_LIST_WINDOW_SIZE = 5;
+
 function useScrollProps(hasFab = false): ScrollViewProps {
   const gutter = useGutter();
   return {

@@ -12,12 +12,15 @@ import { useAppStore } from '@/contexts/StoreContext';
 import { isContactListFull } from '@/domain/contacts';
 import { LIMITS } from '@/domain/limits';
 import type { Contact } from '@/domain/tables';
+import { useDeferredSlice } from '@/hooks/useDeferredSlice';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { ContactRow } from './components/ContactRow';
 import { NoContactsCard } from './components/NoContactsCard';
 import { ContactDialog } from './modals/ContactDialog';
 import { DeleteContactDialog } from './modals/DeleteContactDialog';
+
+const INITIAL_ROW_COUNT = 5;
 
 type OpenDialog =
   { type: 'form'; contact?: Contact } | { type: 'delete'; contact: Contact };
@@ -29,6 +32,7 @@ interface ContactsScreenProps {
 export function ContactsScreen({ route }: ContactsScreenProps): ReactElement {
   const { t } = useTranslation();
   const contacts = useAppStore(state => state.tables.contacts);
+  const mountedContacts = useDeferredSlice(contacts, INITIAL_ROW_COUNT);
   const [dialog, setDialog] = useState<OpenDialog | null>(
     route.params?.isAdding ? { type: 'form' } : null
   );
@@ -67,7 +71,7 @@ export function ContactsScreen({ route }: ContactsScreenProps): ReactElement {
         {hasContacts ? (
           <>
             <ListCard>
-              {contacts.map(contact => (
+              {mountedContacts.map(contact => (
                 <ContactRow
                   key={contact.id}
                   contact={contact}

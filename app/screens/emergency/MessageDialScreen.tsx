@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { RowContent } from '@/components/RowContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -47,44 +48,46 @@ export function MessageDialScreen(): ReactElement {
         <TiltedBand color="emergencyHeader" />
         <DialSteps mode="record" />
         <DialSteps mode="play" />
-        {contacts.length > 0 && (
+        <Deferred>
+          {contacts.length > 0 && (
+            <Card style={styles.card}>
+              <RowContent
+                icon="account-multiple"
+                title={t('messageDial.familyNumbers')}
+              />
+              {contacts.map(({ id, name, phone }) => (
+                <View key={id} style={styles.contact}>
+                  <AppText style={styles.name}>{name}</AppText>
+                  <AppText variant="subheading" selectable>
+                    {formatPhoneNumber(phone)}
+                  </AppText>
+                </View>
+              ))}
+            </Card>
+          )}
           <Card style={styles.card}>
             <RowContent
-              icon="account-multiple"
-              title={t('messageDial.familyNumbers')}
+              icon="calendar-check"
+              title={t('messageDial.practice.title')}
+              description={t('messageDial.practice.description')}
             />
-            {contacts.map(({ id, name, phone }) => (
-              <View key={id} style={styles.contact}>
-                <AppText style={styles.name}>{name}</AppText>
-                <AppText variant="subheading" selectable>
-                  {formatPhoneNumber(phone)}
-                </AppText>
-              </View>
+            {isPracticeDay(today) && (
+              <Tag
+                label={t('messageDial.practice.today')}
+                icon="check"
+                tone="green"
+              />
+            )}
+            {PRACTICE_KEYS.map(key => (
+              <AppText key={key} variant="label">
+                {t(`messageDial.practice.${key}`)}
+              </AppText>
             ))}
           </Card>
-        )}
-        <Card style={styles.card}>
-          <RowContent
-            icon="calendar-check"
-            title={t('messageDial.practice.title')}
-            description={t('messageDial.practice.description')}
-          />
-          {isPracticeDay(today) && (
-            <Tag
-              label={t('messageDial.practice.today')}
-              icon="check"
-              tone="green"
-            />
-          )}
-          {PRACTICE_KEYS.map(key => (
-            <AppText key={key} variant="label">
-              {t(`messageDial.practice.${key}`)}
-            </AppText>
-          ))}
-        </Card>
-        <AppText variant="caption" color="onSurfaceVariant" isCentered>
-          {t('messageDial.source')}
-        </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" isCentered>
+            {t('messageDial.source')}
+          </AppText>
+        </Deferred>
       </ScrollContent>
       {dialog}
     </Screen>

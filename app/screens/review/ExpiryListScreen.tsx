@@ -7,7 +7,10 @@ import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { useListProps } from '@/components/screen/ScrollContent';
+import {
+  LONG_LIST_WINDOW_SIZE,
+  useListProps,
+} from '@/components/screen/ScrollContent';
 import { useFocusSnapshot } from '@/hooks/useFocusSnapshot';
 import { useOpenBag } from '@/hooks/useOpenBag';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -30,6 +33,7 @@ export function ExpiryListScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('expiry.listTitle')} />}>
       <SectionList
         {...listProps}
+        windowSize={LONG_LIST_WINDOW_SIZE}
         sections={sections}
         stickySectionHeadersEnabled={false}
         renderSectionHeader={({ section }) => (

@@ -4,7 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/CardSegment';
-import { useListProps } from '@/components/screen/ScrollContent';
+import {
+  LONG_LIST_WINDOW_SIZE,
+  useListProps,
+} from '@/components/screen/ScrollContent';
 import { TiltedBand } from '@/components/screen/TiltedBand';
 import { useAppStore } from '@/contexts/StoreContext';
 import type { PeriodDraft } from '@/domain/periodEntry';
@@ -36,6 +39,7 @@ export const PeriodLog = memo(function PeriodLog({
   return (
     <FlatList
       {...listProps}
+      windowSize={LONG_LIST_WINDOW_SIZE}
       initialNumToRender={INITIAL_ROW_COUNT}
       data={entries}
       keyExtractor={entry => String(entry.id)}
