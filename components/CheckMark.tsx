@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
@@ -9,17 +9,26 @@ import { useAppTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
 
 const SIZE = 28;
+/** Appended to a #RRGGBB colour. */
+const ZERO_ALPHA = '00';
 
-/** A View that springs to its full size when it mounts. */
-function SpringView({ style, children }: ViewProps): ReactElement {
-  const [scale] = useState(() => new Animated.Value(0.6));
+/** A View that swells and springs back when it mounts. */
+function PulseView({ style, children }: ViewProps): ReactElement {
+  const [scale] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    const animation = Animated.spring(scale, {
-      toValue: 1,
-      speed: 24,
-      bounciness: 14,
-      useNativeDriver: true,
-    });
+    const animation = Animated.sequence([
+      Animated.timing(scale, {
+        toValue: 1.25,
+        duration: 90,
+        useNativeDriver: true,
+      }),
+      Animated.spring(scale, {
+        toValue: 1,
+        speed: 24,
+        bounciness: 14,
+        useNativeDriver: true,
+      }),
+    ]);
     animation.start();
     return () => animation.stop();
   }, [scale]);
@@ -30,26 +39,31 @@ function SpringView({ style, children }: ViewProps): ReactElement {
   );
 }
 
-/** The visual part of a checkbox; the enclosing control carries the role. */
+/**
+ * The visual part of a checkbox; the enclosing control carries the role.
+ * The first frame of a check changes only colours, so it needs no layout.
+ */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const { colors } = useAppTheme();
   const isMotionReduced = useIsMotionReduced();
   const [wasUnchecked, setWasUnchecked] = useState(!isChecked);
   if (!isChecked && !wasUnchecked) setWasUnchecked(true);
 
-  if (!isChecked)
-    return <View style={[styles.circle, { borderColor: colors.outline }]} />;
-
   // An animated view is costly to mount, so only a new check has one.
-  const Circle = wasUnchecked && !isMotionReduced ? SpringView : View;
+  const isAnimated = useDeferredValue(
+    isChecked && wasUnchecked && !isMotionReduced
+  );
+  const Circle = isAnimated ? PulseView : View;
+  const colorStyle = isChecked
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.outline };
   return (
-    <Circle
-      style={[
-        styles.circle,
-        { backgroundColor: colors.primary, borderColor: colors.primary },
-      ]}
-    >
-      <Icon name="check-bold" color={colors.onPrimary} size={18} />
+    <Circle style={[styles.circle, colorStyle]}>
+      <Icon
+        name="check-bold"
+        color={isChecked ? colors.onPrimary : colors.onPrimary + ZERO_ALPHA}
+        size={18}
+      />
     </Circle>
   );
 }

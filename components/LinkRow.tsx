@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ToneName } from '@/constants/colors';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
@@ -19,9 +19,11 @@ interface LinkProps extends RowContentProps {
 function Chevron(): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View style={styles.chevron}>
-      <Icon name="chevron-right" color={colors.onSurfaceVariant} />
-    </View>
+    <Icon
+      name="chevron-right"
+      color={colors.onSurfaceVariant}
+      style={styles.chevron}
+    />
   );
 }
 
