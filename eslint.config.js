@@ -130,6 +130,13 @@ module.exports = defineConfig([
         '__DEV__',
       ],
       'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone rejects a string outside a Text element.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map(entry => ({

@@ -57,7 +57,6 @@ export const Mascot = memo(function Mascot({
       </View>
       {POSES[pose].eyes === 'open' && (
         <Deferred>
-          {' '}
           <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
             <Svg {...svgProps}>
               <MascotEyelids pose={pose} />
