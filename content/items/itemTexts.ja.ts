@@ -81,7 +81,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   headlamp: {
     title: 'ヘッドライト',
-    guide: '1人1つ、電池も',
+    guide: '1人1つ、予備電池も',
     reason:
       '停電すると、割れたガラスが見えません。頭に着けるライトなら両手が使えます。',
     keywords: 'かいちゅうでんとう 懐中電灯 あかり',
@@ -100,7 +100,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'ぼでぃばっぐ きちょうひん',
   },
   helmet: {
-    title: 'ヘルメット',
+    title: 'ヘルメット・ずきん',
     guide: '1人1つ、バッグのそばに',
     reason:
       '余震でも、かわらやガラス、看板が落ちてくることがあります。外に出る前に、ヘルメットか防災ずきんをかぶりましょう。',
@@ -141,11 +141,11 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'そこのあついくつ すにーかー',
   },
   'skin-care': {
-    title: '化粧水とリップ',
+    title: 'スキンケアとリップ',
     guide: '旅行用サイズ',
     reason:
       '避難生活では肌が荒れがちで、ほしかったという女性の声が多いものです。いつものお手入れで、気持ちも落ち着きます。',
-    keywords: 'けしょうすい すきんけあ くりーむ',
+    keywords: 'けしょうすい 化粧水 くりーむ',
   },
   'dry-shampoo': {
     title: 'ドライシャンプーと髪ゴム',
@@ -250,11 +250,11 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'りにゅうしょく べびーふーど',
   },
   'nursing-cape': {
-    title: '授乳ケープ・パッド',
+    title: '授乳ケープと母乳パッド',
     guide: 'ストールでも',
     reason:
       '避難所に授乳できる場所がないこともあります。ケープがあれば、その場で授乳できます。',
-    keywords: 'じゅにゅうけーぷ ぼにゅうぱっど 母乳パッド',
+    keywords: 'じゅにゅうけーぷ ぼにゅうぱっど',
   },
   'care-food': {
     title: '介護食',
@@ -335,21 +335,21 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   cash: {
     title: '現金と小銭',
-    guide: '千円札と硬貨',
+    guide: '千円札と10円玉',
     reason:
       '停電すると、カードやスマホで払えないことがあります。公衆電話には10円玉が役立ちます。',
     keywords: 'げんきん こぜに おかね',
   },
   'id-copies': {
-    title: '身分証と連絡先',
-    guide: '紙の写しを、防水袋へ',
+    title: '身分証の写しと連絡先',
+    guide: '紙で用意し、防水袋へ',
     reason:
       'スマホが使えなくても、財布をなくしても、身元と家族の連絡先がわかります。',
     keywords: 'みぶんしょう れんらくさき こぴー',
   },
   radio: {
     title: '携帯ラジオ',
-    guide: 'AM・FM両対応。電池も',
+    guide: 'AM・FM。予備電池も',
     reason:
       '通信が止まっても、確かな情報が入ります。スマホの電池も節約できます。',
     keywords: 'けいたいらじお',

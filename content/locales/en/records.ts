@@ -21,8 +21,7 @@ export const recordsEn = {
     },
     today: {
       idle: 'Has your period started?',
-      overdue:
-        "The expected days have passed. Record it and I'll work out the next.",
+      overdue: 'The expected days have passed. Record your latest period.',
       ongoing: 'Day {{day}} of your period',
       recorded: 'Today is recorded. Take it easy.',
       start: 'Started today',

@@ -40,7 +40,7 @@ export const profileJa: JapaneseTranslation<typeof profileEn> = {
     },
     counts: {
       children: '子どもの人数',
-      parents: '親・介護の人数',
+      parents: '親・要介護の人数',
       pets: 'ペットの数',
     },
     worries: {

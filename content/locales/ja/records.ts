@@ -83,7 +83,7 @@ export const recordsJa: JapaneseTranslation<typeof recordsEn> = {
   },
   periodBanner: {
     title: 'ナプキンは足りてる？',
-    description: '次の生理が近いかも。',
+    description: '生理が近いかも。\nバッグを見てね。',
     enough: '足りてる',
     needMore: '買い足す',
     enoughMessage: 'よかった。次の生理の前に、また聞くね。',

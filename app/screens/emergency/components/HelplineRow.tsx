@@ -33,7 +33,9 @@ export function HelplineRow({
     hoursText,
     costText,
     description,
-  ].join(t('common.listSeparator'));
+  ]
+    .join(t('common.listSeparator'))
+    .replaceAll('\n', '');
   return (
     <Touchable
       aria-label={label}
