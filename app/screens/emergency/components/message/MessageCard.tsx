@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { LARGE_TOUCH_SIZE } from '@/constants/emergency';
-import { CARD_GAP, MIN_TOUCH_SIZE } from '@/constants/layout';
+import { CARD_GAP } from '@/constants/layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -44,7 +44,6 @@ export function MessageCard({
         <IconButton
           icon="close"
           label={t('common.close')}
-          hitSlop={(LARGE_TOUCH_SIZE - MIN_TOUCH_SIZE) / 2}
           onPress={onClose}
           style={styles.closeButton}
         />
@@ -61,5 +60,13 @@ const styles = StyleSheet.create({
   card: { borderWidth: 2, padding: 14, gap: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: CARD_GAP },
   title: { flex: 1 },
-  closeButton: { marginRight: -8, marginLeft: -12 },
+  // The negative margins extend the target over the card's padding and the title.
+  closeButton: {
+    width: LARGE_TOUCH_SIZE,
+    height: LARGE_TOUCH_SIZE,
+    marginVertical: -12,
+    marginRight: -14,
+    marginLeft: -30,
+    paddingLeft: 12,
+  },
 });

@@ -33,7 +33,6 @@ export function LightControls({
           variant="tonal"
           isSmall={isCompact}
           onPress={onToggleMode}
-
           style={styles.button}
         />
         {canStartAlarm && (
@@ -44,7 +43,6 @@ export function LightControls({
             isSmall={isCompact}
             disabled={isAlarmOn}
             onPress={signals.startAlarm}
-
             style={styles.button}
           />
         )}
@@ -56,7 +54,6 @@ export function LightControls({
           variant="emergency"
           isSmall={isCompact && isAlarmOn}
           onPress={signals.stopLight}
-
           style={styles.button}
         />
         {isAlarmOn && (
@@ -66,7 +63,6 @@ export function LightControls({
             variant="emergency"
             isSmall={isCompact}
             onPress={signals.stopAlarm}
-
             style={styles.button}
           />
         )}
