@@ -12,7 +12,7 @@ const SIZE = 28;
 /** Appended to a #RRGGBB colour. */
 const ZERO_ALPHA = '00';
 
-/** A View that swells and springs back when it mounts. */
+/** A View that scales to 1.25, then back to 1, when it mounts. */
 function PulseView({ style, children }: ViewProps): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
   useEffect(() => {

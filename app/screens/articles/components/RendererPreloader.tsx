@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ArticleHtml } from './ArticleHtml';
 
-/** Leaves the first frames of the list to its cards. */
+/** The delay before the renderer mounts, so that the list renders first. */
 const PRELOAD_DELAY_MS = 200;
 /** One element, so that the parser is evaluated too. */
 const EMPTY_SECTIONS = ['<p></p>'];
