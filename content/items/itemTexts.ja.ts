@@ -81,7 +81,7 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
   },
   headlamp: {
     title: 'ヘッドライト',
-    guide: '1人1つ、予備電池も',
+    guide: '1人1つと予備電池',
     reason:
       '停電すると、割れたガラスが見えません。頭に着けるライトなら両手が使えます。',
     keywords: 'かいちゅうでんとう 懐中電灯 あかり',
@@ -141,11 +141,11 @@ export const JA_ITEM_TEXTS: Record<ItemId, ItemText> = {
     keywords: 'そこのあついくつ すにーかー',
   },
   'skin-care': {
-    title: 'スキンケアとリップ',
+    title: '肌ケアとリップ',
     guide: '旅行用サイズ',
     reason:
       '避難生活では肌が荒れがちで、ほしかったという女性の声が多いものです。いつものお手入れで、気持ちも落ち着きます。',
-    keywords: 'けしょうすい 化粧水 くりーむ',
+    keywords: 'はだけあ すきんけあ けしょうすい 化粧水 くりーむ',
   },
   'dry-shampoo': {
     title: 'ドライシャンプーと髪ゴム',

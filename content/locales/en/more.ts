@@ -190,6 +190,10 @@ export const moreEn = {
         description:
           'Zen Maru Gothic\n© 2021 The Zen Maru Gothic Project Authors\nSIL Open Font License 1.1',
       },
+      icons: {
+        title: 'Icons',
+        description: 'Material Design Icons\nPictogrammers\nApache License 2.0',
+      },
       japaneseVoice: {
         title: 'Japanese voice and humming',
         description:

@@ -189,6 +189,10 @@ export const moreJa: JapaneseTranslation<typeof moreEn> = {
         description:
           'Zen Maru Gothic\n© 2021 The Zen Maru Gothic Project Authors\nSIL Open Font License 1.1',
       },
+      icons: {
+        title: 'アイコン',
+        description: 'Material Design Icons\nPictogrammers\nApache License 2.0',
+      },
       japaneseVoice: {
         title: '日本語の声とハミング',
         description:

@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 const ASSET_CREDITS = [
   { key: 'font', name: 'Zen Maru Gothic', icon: 'format-font' },
+  { key: 'icons', name: 'Material Design Icons', icon: 'shape' },
   { key: 'japaneseVoice', name: 'tohoku-f01', icon: 'music-note' },
   { key: 'englishVoice', name: 'CMU ARCTIC SLT', icon: 'waveform' },
 ] as const;
