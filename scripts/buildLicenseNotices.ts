@@ -9,8 +9,6 @@ const OUTPUT_PATH = 'content/credits/licenseNotices.generated.json';
 const SOURCE_MAP_DIRECTORY = 'dist/_expo/static/js';
 const PACKAGE_PATH_PATTERN = /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)\//;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
-/** Fields of a Debian copyright file that describe its packaging, with their continuation lines. */
-const PACKAGING_FIELD_PATTERN = /^(Format|Upstream-Name|Files):.*\n( .*\n)*/gm;
 
 const ASSET_LICENSES = [
   { name: 'Zen Maru Gothic', license: 'OFL-1.1', file: 'zen-maru-gothic.txt' },
@@ -26,7 +24,6 @@ const ASSET_LICENSES = [
 /** Joins hard-wrapped lines, so that paragraphs wrap to the screen's width. */
 function readNoticeText(path: string): string {
   return readFileSync(path, 'utf8')
-    .replace(PACKAGING_FIELD_PATTERN, '')
     .replace(/^[ \t]*(\.|[-=]{3,})?[ \t]*\r?$/gm, '')
     .split(/\n{2,}/)
     .map(paragraph =>

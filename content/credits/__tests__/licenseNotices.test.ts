@@ -8,6 +8,7 @@ const listWords = text => text.match(/\w+/g);
 
 it.each([
   ['Zen Maru Gothic', 'zen-maru-gothic.txt'],
+  ['Material Design Icons', 'material-design-icons.txt'],
   ['tohoku-f01', 'tohoku-f01.txt'],
   ['CMU ARCTIC SLT', 'cmu-slt.txt'],
 ])('retains every word of the %s notice', (name, fileName) => {
