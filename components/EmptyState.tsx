@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
-import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
 
 import { AppText } from './AppText';
 import { MascotDisc } from './mascot/MascotDisc';
 import type { MascotPose } from './mascot/poses';
+import { useMascotSize } from './mascot/useMascotSize';
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -21,12 +21,10 @@ export function EmptyState({
   pose = 'puzzled',
   children,
 }: EmptyStateProps): ReactElement {
-  const isCompact = useIsCompact();
-  const isStacked = useIsStacked();
-  const mascotSize = isCompact ? 104 : 140;
+  const mascotSize = useMascotSize({ regular: 140, compact: 104 });
   return (
     <View style={styles.container}>
-      <MascotDisc pose={pose} size={isStacked ? 64 : mascotSize} />
+      <MascotDisc pose={pose} size={mascotSize} />
       <AppText
         role="heading"
         variant="heading"

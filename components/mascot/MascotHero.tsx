@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppTheme } from '@/contexts/ThemeContext';
-import { useIsCompact, useIsStacked } from '@/hooks/useLayoutMode';
+import { useIsCompact } from '@/hooks/useLayoutMode';
 
 import { AppText } from '../AppText';
 import { TiltedBand } from '../screen/TiltedBand';
 import { MascotDisc } from './MascotDisc';
 import type { MascotPose } from './poses';
+import { useMascotSize } from './useMascotSize';
 
 interface MascotHeroProps {
   pose: MascotPose;
@@ -26,8 +27,7 @@ export function MascotHero({
 }: MascotHeroProps): ReactElement {
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
-  const isStacked = useIsStacked();
-  const mascotSize = isCompact ? 100 : 150;
+  const mascotSize = useMascotSize({ regular: 150, compact: 100 });
   return (
     <TiltedBand>
       <View style={styles.hero}>
@@ -60,7 +60,7 @@ export function MascotHero({
           </View>
         </View>
         <View style={styles.mascot}>
-          <MascotDisc pose={pose} size={isStacked ? 64 : mascotSize} />
+          <MascotDisc pose={pose} size={mascotSize} />
         </View>
       </View>
     </TiltedBand>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { MascotDisc } from '@/components/mascot/MascotDisc';
 import type { MascotPose } from '@/components/mascot/poses';
+import { useMascotSize } from '@/components/mascot/useMascotSize';
 import { TiltedBand, useWedgeHeight } from '@/components/screen/TiltedBand';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/typography';
 import { QUESTIONS } from '@/domain/profileDraft';
@@ -29,7 +30,7 @@ export function QuestionHero({
   const isCompact = useIsCompact();
   const isStacked = useIsStacked();
   const wedgeHeight = useWedgeHeight();
-  const mascotSize = isCompact ? 104 : 124;
+  const mascotSize = useMascotSize({ regular: 124, compact: 104 });
   const title = t(`profile.questions.${question}.title`);
   useAnnouncement(title);
   return (
@@ -57,10 +58,7 @@ export function QuestionHero({
             </AppText>
           </View>
           <View style={{ marginBottom: isStacked ? -32 : 12 - wedgeHeight }}>
-            <MascotDisc
-              pose={POSES[question]}
-              size={isStacked ? 64 : mascotSize}
-            />
+            <MascotDisc pose={POSES[question]} size={mascotSize} />
           </View>
         </View>
       </TiltedBand>
